@@ -1,0 +1,24 @@
+const ESM_PACKAGES = [
+  "(jest-)?react-native[^/]*",
+  "@react-native[^/]*",
+  "@react-navigation",
+  "@exodus",
+  "@gorhom",
+  "@noble",
+  "@sayem314",
+  "@sentry",
+  "@shopify",
+  "cborg",
+  "crypto-es",
+  "nanoid",
+  "p-queue",
+  "p-timeout",
+]
+
+module.exports = {
+  preset: "@react-native/jest-preset",
+  roots: ["app", "core", "dev", "test"],
+  modulePaths: ["<rootDir>"],
+  transform: { "\\.(m?js|tsx?)$": "babel-jest" },
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join("|")})/)`],
+}
