@@ -1,3 +1,6 @@
+// React Native provides this global, but its type definitions omit it.
+declare const performance: { now(): number }
+
 export interface Clock {
   /** Milliseconds since the Unix epoch. The user can change this value in either direction. */
   getWallTimeMs(): number
