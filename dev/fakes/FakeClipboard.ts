@@ -1,0 +1,9 @@
+import type { Clipboard } from "app/services/AppServices"
+
+export class FakeClipboard implements Clipboard {
+  text = ""
+
+  getText(): Promise<string> {
+    return Promise.resolve(this.text)
+  }
+}
