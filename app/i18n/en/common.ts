@@ -1,0 +1,15 @@
+export const common = {
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  done: "Done",
+  retry: "Try again",
+  save: "Save",
+  dismiss: "Dismiss",
+  clearSearch: "Clear search",
+  loading: "Loading",
+  showPin: "Show PIN",
+  hidePin: "Hide PIN",
+  decrease: "Decrease {{label}}",
+  increase: "Increase {{label}}",
+} as const

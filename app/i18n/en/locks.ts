@@ -1,0 +1,1 @@
+export const locks = {} as const
