@@ -4,7 +4,7 @@ import { type Clock, systemClock } from "core/utils/Clock"
 export class FakePhoneClock implements Clock {
   wallTimeOffsetMs = 0
 
-  constructor(private readonly baseClock: Clock = systemClock) {}
+  constructor(private readonly baseClock = systemClock) {}
 
   getWallTimeMs(): number {
     return this.baseClock.getWallTimeMs() + this.wallTimeOffsetMs
