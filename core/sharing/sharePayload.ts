@@ -1,0 +1,55 @@
+import { maxTime } from "date-fns/constants"
+import uniqBy from "lodash/uniqBy"
+import { z } from "zod"
+
+import { ShareError } from "./ShareError"
+
+export const SHARE_VERSION = 1
+export const MAX_SHARE_LOCK_COUNT = 25
+
+const sharePayloadSchema = z.object({
+  v: z.literal(SHARE_VERSION),
+  serial: z.string().min(1),
+  model: z.string(),
+  name: z.string().min(1),
+  level: z.literal("user"),
+  credential: z.string().min(1),
+  /** Milliseconds since the Unix epoch, or null if the share never expires. */
+  expiresAt: z.int().min(0).max(maxTime).nullable(),
+  sharer: z.string(),
+  /** Present when a whole group is shared, so that the import can offer a group of this name. */
+  groupName: z.string().min(1).optional(),
+})
+
+export type SharePayload = z.infer<typeof sharePayloadSchema>
+
+const versionsSchema = z.array(z.object({ v: z.int() }))
+
+const sharePayloadsSchema = z
+  .array(sharePayloadSchema)
+  .min(1)
+  .refine((payloads) => uniqBy(payloads, "serial").length === payloads.length)
+
+export function assertSupportedVersion(version: number): void {
+  if (version > SHARE_VERSION) {
+    throw new ShareError("unsupported_version", `Share version is above ${SHARE_VERSION}`)
+  }
+}
+
+/** Returns 1 to `MAX_SHARE_LOCK_COUNT` payloads with distinct serials, or throws a `ShareError`. */
+export function parseSharePayloads(value: unknown): SharePayload[] {
+  for (const { v } of versionsSchema.safeParse(value).data ?? []) {
+    assertSupportedVersion(v)
+  }
+  const { data: payloads } = sharePayloadsSchema.safeParse(value)
+  if (!payloads) {
+    throw new ShareError("incomplete", "Share is not a list of valid payloads with unique serials")
+  }
+  if (payloads.length > MAX_SHARE_LOCK_COUNT) {
+    throw new ShareError(
+      "too_many_locks",
+      `Share has ${payloads.length} locks, and the limit is ${MAX_SHARE_LOCK_COUNT}`,
+    )
+  }
+  return payloads
+}
