@@ -144,7 +144,10 @@ export default defineConfig(
       ],
     },
   },
-  { files: ["**/*.{js,cjs,mjs}"], languageOptions: { globals: globals.node } },
+  {
+    files: ["**/*.{js,cjs,mjs}"],
+    languageOptions: { globals: globals.node, parserOptions: { ecmaFeatures: { jsx: true } } },
+  },
   { files: ["**/*.{ts,tsx}"], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ["**/*.{ts,tsx,mts}"],
