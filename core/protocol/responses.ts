@@ -56,6 +56,9 @@ const firmwareVersionSchema = z.string().regex(/^\d+\.\d+\.\d+$/)
 const emptyResultSchema = z.object({})
 const statusResultSchema = z.object({ status: statusSchema })
 
+// Such a page would make the phone request the same page forever.
+const EMPTY_PAGE_MESSAGE = "hasMore is true on an empty page"
+
 const schemasByType = {
   create_credential: z.object({ credentialId: idSchema, key: keySchema }),
   open_session: z.object({
@@ -65,11 +68,9 @@ const schemasByType = {
   }),
   set_lock_state: statusResultSchema,
   get_status: statusResultSchema,
-  read_log: z.object({
-    logEntries: z.array(logEntrySchema),
-    hasMore: z.boolean(),
-    hasGap: z.boolean(),
-  }),
+  read_log: z
+    .object({ logEntries: z.array(logEntrySchema), hasMore: z.boolean(), hasGap: z.boolean() })
+    .refine((page) => !page.hasMore || page.logEntries.length > 0, EMPTY_PAGE_MESSAGE),
   revoke_share: emptyResultSchema,
   start_admin_handshake: z.object({
     point: pointSchema,
@@ -80,7 +81,9 @@ const schemasByType = {
   confirm_admin_handshake: emptyResultSchema,
   set_settings: statusResultSchema,
   set_pin: statusResultSchema,
-  list_grants: z.object({ grants: z.array(grantSchema), hasMore: z.boolean() }),
+  list_grants: z
+    .object({ grants: z.array(grantSchema), hasMore: z.boolean() })
+    .refine((page) => !page.hasMore || page.grants.length > 0, EMPTY_PAGE_MESSAGE),
   revoke_grant: emptyResultSchema,
   start_firmware_update: emptyResultSchema,
   write_firmware: emptyResultSchema,
