@@ -1,0 +1,44 @@
+import { Portal } from "@gorhom/portal"
+import { type ReactElement, type ReactNode, useEffect, useId, useState } from "react"
+
+import { timing } from "app/theme/timing"
+
+import { SHEET_HOST_NAME } from "./sheetContexts"
+import { SheetSurface, type SheetSurfaceProps } from "./SheetSurface"
+
+/**
+ * Mounts a sheet in the host of `UiProvider` from opening until its exit animation ends.
+ * `isOpen` is the only source of truth, which the imperative `BottomSheetModal` cannot offer.
+ */
+export function SheetPortal({
+  isOpen,
+  children,
+  ...props
+}: SheetSurfaceProps): ReactElement | null {
+  const id = useId()
+  // Callers often clear their data on close, so a closing sheet keeps its last content.
+  const [content, setContent] = useState<ReactNode>(null)
+  const [wasOpen, setWasOpen] = useState(false)
+  const [openCount, setOpenCount] = useState(0)
+  if (isOpen && content !== children) setContent(children)
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen)
+    if (isOpen) setOpenCount(openCount + 1)
+  }
+
+  const isClosing = !isOpen && content !== null
+  useEffect(() => {
+    if (!isClosing) return
+    const timer = setTimeout(() => setContent(null), timing.standardMs)
+    return () => clearTimeout(timer)
+  }, [isClosing])
+
+  if (content === null) return null
+  return (
+    <Portal key={openCount} hostName={SHEET_HOST_NAME}>
+      <SheetSurface key={`${id}-${openCount}`} isOpen={isOpen} {...props}>
+        {content}
+      </SheetSurface>
+    </Portal>
+  )
+}
