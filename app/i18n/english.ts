@@ -4,6 +4,7 @@ import { admin } from "./en/admin"
 import { appLock } from "./en/appLock"
 import { common } from "./en/common"
 import { errors } from "./en/errors"
+import { events } from "./en/events"
 import { firmware } from "./en/firmware"
 import { groups } from "./en/groups"
 import { lockDetail } from "./en/lockDetail"
@@ -20,6 +21,7 @@ export const english = {
   appLock,
   common,
   errors,
+  events,
   firmware,
   groups,
   lockDetail,

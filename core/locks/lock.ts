@@ -7,6 +7,8 @@ const rangeSchema = z.object({ min: z.int(), max: z.int() })
 
 /** How this phone obtained its credential. Stored in the record and beside the credential. */
 export const lockAccessSchema = z.object({
+  /** From `LockTransport.getCredentialId`. Not a secret. */
+  credentialId: z.string(),
   credentialLevel: z.enum(["user", "admin"]),
   addedVia: z.enum(["pin", "share"]),
   shareExpiresAt: z.int().nullable(),

@@ -1,1 +1,4 @@
-export const appLock = {} as const
+export const appLock = {
+  unlockPrompt: "Open Lock Control",
+  changePrompt: "Change app lock",
+} as const

@@ -25,10 +25,33 @@ export const errors = {
     busy: "The lock is busy. Try again in a moment.",
     invalid_request: "The lock doesn't support this.",
   },
+  command: {
+    out_of_range: "Out of range",
+    no_response: "No answer",
+    jammed: "Jammed",
+    battery_low: "Battery too low",
+    access_ended: "No access",
+    bluetooth_unavailable: "Bluetooth off",
+    busy: "Busy",
+    unexpected: "Unexpected error",
+  },
   storage: {
     read_failed: "Couldn't read this phone's storage. Try again.",
     write_failed: "Couldn't save. Free some space on this phone and try again.",
     unreadable: "Couldn't read the saved data. It has been kept as it is.",
+  },
+  group: {
+    cycle: "A group can't go inside itself or one of its subgroups.",
+    too_deep: "Groups can be nested {{maxDepth}} levels deep at most.",
+    too_many_groups: "This phone can hold {{maxCount}} groups. Delete one first.",
+    not_found: "That group no longer exists.",
+  },
+  share: {
+    not_found: "No share found. Copy the whole message and try again.",
+    incomplete: "This share is incomplete. Ask for it again.",
+    unsupported_version: "Update the app to open this share.",
+    too_large: "That text is over 64 KB. Copy only the share message and try again.",
+    too_many_locks: "A share can hold {{maxCount}} locks at most.",
   },
   input: {
     empty_name: "Enter a name.",

@@ -1,0 +1,33 @@
+import type { LockModel } from "app/models/locks/LockModel"
+import type { PoolEntry } from "core/connections/poolRules"
+
+import type { ReceivedAdvertisement } from "./ScanStore"
+import type { SessionRequest } from "./SessionRequest"
+
+const MAX_ADVERTISEMENT_AGE_MS = 2_000
+
+/** Describes `lock` to the pool rules, or returns null if it has no claim to a slot. */
+export function createPoolEntry(
+  lock: LockModel,
+  advertisement: ReceivedAdvertisement | undefined,
+  request: SessionRequest | undefined,
+  nowMs: number,
+): PoolEntry | null {
+  const { link, record } = lock
+  const mayAttempt = request ? request.hasNewAdvertisement : nowMs >= link.retryAtMs
+  if (link.state === "closed" && (!advertisement || (record.accessProblem && !mayAttempt))) {
+    return null
+  }
+  const advertisementAgeMs = advertisement ? nowMs - advertisement.receivedAtMs : Infinity
+  return {
+    lockId: lock.id,
+    linkState: link.state,
+    isAdvertising: advertisement !== undefined && (request?.hasNewAdvertisement ?? true),
+    isConnectable: mayAttempt && advertisementAgeMs <= MAX_ADVERTISEMENT_AGE_MS,
+    isLeased: link.leaseCount > 0,
+    isWatched: link.watcherCount > 0,
+    isSyncing: link.isSyncing,
+    syncAgeMs: nowMs - link.syncedAtMs,
+    lastUsedAt: record.lastUsedAt,
+  }
+}

@@ -1,0 +1,114 @@
+import type { AdminSessionStore } from "app/models/admin/AdminSessionStore"
+import type { ConnectionPool } from "app/models/connections/ConnectionPool"
+import type { ScanStore } from "app/models/connections/ScanStore"
+import type { SessionStore } from "app/models/connections/SessionStore"
+import type { SettingsStore } from "app/models/settings/SettingsStore"
+import type { AppServices } from "app/services/AppServices"
+import { type LockAccess, MAX_LOCK_NAME_LENGTH } from "core/locks/lock"
+import { createLockRecord, getSessionFields } from "core/locks/lockRecords"
+import type { StoredCredential } from "core/storage/CredentialRepository"
+import { LockError } from "core/transport/LockError"
+import type { LockSession } from "core/transport/lockTypes"
+import { parseName } from "core/validation/parseName"
+import { parsePin } from "core/validation/parsePin"
+
+import type { CredentialStore } from "./CredentialStore"
+import type { LockModel } from "./LockModel"
+import type { LockStore } from "./LockStore"
+
+/** The form's values as typed. */
+export interface AddLockInput {
+  serial: string
+  pin: string
+  name: string
+  groupId: string | null
+}
+
+interface Pairing {
+  bleId: string
+  credential: StoredCredential
+  session: LockSession
+}
+
+/** Exchanges a PIN for a credential. Nothing is stored unless the lock accepts the PIN. */
+export class PairingStore {
+  constructor(
+    private readonly services: Pick<AppServices, "lockTransport" | "clock">,
+    private readonly locks: LockStore,
+    private readonly credentials: CredentialStore,
+    private readonly sessions: SessionStore,
+    private readonly pool: ConnectionPool,
+    private readonly scan: ScanStore,
+    private readonly settings: SettingsStore,
+    private readonly adminSessions: AdminSessionStore,
+  ) {}
+
+  async addLock({ serial, groupId, ...input }: AddLockInput): Promise<LockModel> {
+    const name = parseName(input.name, MAX_LOCK_NAME_LENGTH)
+    this.locks.assertCanAdd([serial])
+    return this.pair(serial, input.pin, async ({ bleId, credential, session }) => {
+      const now = this.services.clock.getWallTimeMs()
+      const identity = { serial, model: session.model, name, groupId }
+      const record = {
+        ...createLockRecord(identity, credential.access, now),
+        ...getSessionFields(bleId, session, now),
+      }
+      await this.locks.add([{ record, credential }])
+      return this.locks.getById(record.id)
+    })
+  }
+
+  /** Replaces a missing, refused or shared credential. The lock keeps its name and activity. */
+  async restoreAccess(lock: LockModel, pinText: string): Promise<void> {
+    await this.pair(lock.record.serial, pinText, async ({ credential }) => {
+      await this.credentials.replaceCredential(lock, credential)
+      return lock
+    })
+  }
+
+  private async pair(
+    serial: string,
+    pinText: string,
+    store: (pairing: Pairing) => Promise<LockModel>,
+  ): Promise<LockModel> {
+    const pin = parsePin(pinText)
+    const transport = this.services.lockTransport
+    return this.pool.withReservedSlot(async () => {
+      const pairing = await this.writePin(serial, pin)
+      const lock = await store(pairing).catch((error: unknown) => {
+        transport.disconnect(pairing.bleId)
+        throw error
+      })
+      if (lock.record.credentialLevel === "admin") {
+        this.adminSessions.openSession(lock, pin)
+      }
+      this.sessions.adopt(lock, pairing.bleId, pairing.session)
+      // A status or a disconnection during the storage writes had no lock to apply to.
+      await transport.readStatus(pairing.bleId).catch(() => {
+        this.sessions.close(lock)
+      })
+      return lock
+    })
+  }
+
+  private async writePin(serial: string, pin: string): Promise<Pairing> {
+    const storedLock = this.locks.findBySerial(serial)
+    const bleId = storedLock?.link.bleId ?? this.scan.getAdvertisement(serial)?.bleId
+    if (bleId === undefined) {
+      throw new LockError("out_of_range", `serial ${serial} is not advertising`)
+    }
+    if (storedLock) {
+      this.sessions.close(storedLock)
+    }
+    const options = { serial, pin, label: this.settings.userLabel }
+    const transport = this.services.lockTransport
+    const { credential, level, session } = await transport.writePin(bleId, options)
+    const access: LockAccess = {
+      credentialId: transport.getCredentialId(credential),
+      credentialLevel: level,
+      addedVia: "pin",
+      shareExpiresAt: null,
+    }
+    return { bleId, session, credential: { credential, access } }
+  }
+}

@@ -1,0 +1,142 @@
+import orderBy from "lodash/orderBy"
+import { computed, makeObservable, observable, runInAction } from "mobx"
+
+import { translate } from "app/i18n/translate"
+import type { ActivityStore } from "app/models/activity/ActivityStore"
+import type { SyncStore } from "app/models/connections/SyncStore"
+import type { LockModel } from "app/models/locks/LockModel"
+import type { LockStore } from "app/models/locks/LockStore"
+import type { TimeStore } from "app/models/system/TimeStore"
+import {
+  getSharedLockStatus,
+  type IssuedShare,
+  issuedShareSchema,
+  type SharedLock,
+  type SharedLockStatus,
+} from "core/sharing/issuedShare"
+import type { Database } from "core/storage/Database"
+import { getShareKey, isShareKey } from "core/storage/storageKeys"
+import { isLockError } from "core/transport/LockError"
+import type { LockTransport } from "core/transport/LockTransport"
+
+/** The shares that this phone has issued, and the delivery of their revocations. */
+export class IssuedShareStore {
+  private readonly sharesById = observable.map<string, IssuedShare>([], { deep: false })
+
+  constructor(
+    private readonly transport: LockTransport,
+    private readonly database: Database,
+    private readonly time: TimeStore,
+    private readonly locks: LockStore,
+    private readonly sync: SyncStore,
+    private readonly activity: ActivityStore,
+  ) {
+    makeObservable(this, { all: computed })
+    sync.addDelivery((lock, bleId) => this.deliverRevocations(lock, bleId))
+  }
+
+  /** Newest first. */
+  get all(): IssuedShare[] {
+    return orderBy([...this.sharesById.values()], "createdAt", "desc")
+  }
+
+  findById(issuedShareId: string): IssuedShare | undefined {
+    return this.sharesById.get(issuedShareId)
+  }
+
+  getStatus(share: IssuedShare, sharedLock: SharedLock): SharedLockStatus {
+    const lock = this.locks.findBySerial(sharedLock.serial)
+    return getSharedLockStatus(share, sharedLock, lock?.record, this.time.getWallTimeMs())
+  }
+
+  /** The shares whose entry for `lock` has `status`. */
+  findByStatus(
+    lock: LockModel,
+    status: SharedLockStatus,
+  ): { share: IssuedShare; sharedLock: SharedLock }[] {
+    return this.all.flatMap((share) => {
+      const sharedLock = share.locks.find(({ serial }) => serial === lock.record.serial)
+      return sharedLock && this.getStatus(share, sharedLock) === status ? { share, sharedLock } : []
+    })
+  }
+
+  async load(): Promise<void> {
+    const keys = (await this.database.getKeys()).filter(isShareKey)
+    const shares = await this.database.readMany(keys, issuedShareSchema)
+    runInAction(() => this.sharesById.replace(shares.map((share) => [share.id, share] as const)))
+  }
+
+  add(share: IssuedShare): Promise<void> {
+    return this.database.runExclusive(() => this.write(share))
+  }
+
+  /** Removes the record only. It does not end the access. */
+  remove(share: IssuedShare): Promise<void> {
+    return this.database.runExclusive(async () => {
+      await this.database.remove([getShareKey(share.id)])
+      runInAction(() => this.sharesById.delete(share.id))
+    })
+  }
+
+  /** Stores the request. Each lock receives it when this phone next connects to that lock. */
+  async revoke(share: IssuedShare): Promise<void> {
+    await this.update(share.id, () => ({ isRevocationRequested: true }))
+    for (const { serial } of share.locks) {
+      const lock = this.locks.findBySerial(serial)
+      if (lock) {
+        this.sync.requestSync(lock)
+      }
+    }
+  }
+
+  private async deliverRevocations(lock: LockModel, bleId: string): Promise<void> {
+    for (const { share, sharedLock } of this.findByStatus(lock, "revocation_pending")) {
+      try {
+        await this.deliverRevocation(lock, bleId, share, sharedLock)
+      } catch (error) {
+        // The revocation stays pending, and the rest of the sync goes on.
+        if (!isLockError(error, "table_full")) {
+          throw error
+        }
+      }
+    }
+  }
+
+  private async deliverRevocation(
+    lock: LockModel,
+    bleId: string,
+    share: IssuedShare,
+    { shareId }: SharedLock,
+  ): Promise<void> {
+    const logEntry = await this.transport.revokeShare(bleId, shareId, share.expiresAt)
+    if (logEntry) {
+      const detail = share.recipient
+        ? translate("events.accessRevoked", { label: share.recipient })
+        : translate("events.shareRevoked")
+      const event = { action: "settings", result: "ok", source: "app", detail, logEntry } as const
+      this.activity.recordAction(lock, event)
+    }
+    await this.update(share.id, ({ locks }) => ({
+      locks: locks.map((entry) =>
+        entry.shareId === shareId ? { ...entry, isRevoked: true } : entry,
+      ),
+    }))
+  }
+
+  private update(
+    issuedShareId: string,
+    getChanges: (share: IssuedShare) => Partial<IssuedShare>,
+  ): Promise<void> {
+    return this.database.runExclusive(async () => {
+      const share = this.findById(issuedShareId)
+      if (share) {
+        await this.write({ ...share, ...getChanges(share) })
+      }
+    })
+  }
+
+  private async write(share: IssuedShare): Promise<void> {
+    await this.database.write({ [getShareKey(share.id)]: share })
+    runInAction(() => this.sharesById.set(share.id, share))
+  }
+}

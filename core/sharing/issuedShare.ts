@@ -1,0 +1,57 @@
+import { z } from "zod"
+
+import type { Lock } from "core/locks/lock"
+
+import { isShareExpired } from "./shareExpiry"
+
+const sharedLockSchema = z.object({
+  serial: z.string(),
+  /** Shown if the lock has since been removed from this phone. */
+  name: z.string(),
+  shareId: z.string(),
+  shareEpoch: z.int(),
+  /** A lock accepts the revocation only from the credential that issued the share. */
+  issuerCredentialId: z.string(),
+  /** Set only after the lock has confirmed. */
+  isRevoked: z.boolean(),
+})
+
+/** What this phone remembers of a share that it issued. It holds no secret. */
+export const issuedShareSchema = z.object({
+  id: z.string().min(1),
+  recipient: z.string().nullable(),
+  groupName: z.string().nullable(),
+  createdAt: z.int(),
+  expiresAt: z.int().nullable(),
+  isRevocationRequested: z.boolean(),
+  locks: z.array(sharedLockSchema).min(1),
+})
+
+export type IssuedShare = z.infer<typeof issuedShareSchema>
+export type SharedLock = z.infer<typeof sharedLockSchema>
+
+export type SharedLockStatus =
+  "active" | "revocation_pending" | "revoked" | "expired" | "ended_by_pin_change" | "not_revocable" // It may still work, but this phone no longer has the issuing credential.
+
+/** `lock` is this phone's current record for `sharedLock.serial`, if it has one. */
+export function getSharedLockStatus(
+  share: IssuedShare,
+  sharedLock: SharedLock,
+  lock: Readonly<Lock> | undefined,
+  wallTimeMs: number,
+): SharedLockStatus {
+  if (sharedLock.isRevoked) {
+    return "revoked"
+  }
+  if (isShareExpired(share.expiresAt, wallTimeMs)) {
+    return "expired"
+  }
+  if (lock && lock.shareEpoch > sharedLock.shareEpoch) {
+    return "ended_by_pin_change"
+  }
+  const isIssuer = lock?.addedVia === "pin" && lock.credentialId === sharedLock.issuerCredentialId
+  if (!isIssuer || lock.accessProblem) {
+    return "not_revocable"
+  }
+  return share.isRevocationRequested ? "revocation_pending" : "active"
+}

@@ -1,0 +1,19 @@
+import attempt from "lodash/attempt"
+import { z } from "zod"
+
+const FORMAT_VERSION = 1
+
+const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() })
+
+export function encodeStoredValue(data: unknown): string {
+  return JSON.stringify({ version: FORMAT_VERSION, data })
+}
+
+/** Returns null if `text` is not JSON, has another format version or does not match `schema`. */
+export function decodeStoredValue<Data>(text: string, schema: z.ZodType<Data>): Data | null {
+  const envelope = envelopeSchema.safeParse(attempt((): unknown => JSON.parse(text)))
+  if (!envelope.success) {
+    return null
+  }
+  return schema.safeParse(envelope.data.data).data ?? null
+}
