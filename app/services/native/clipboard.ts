@@ -1,0 +1,7 @@
+import NativeClipboard from "@react-native-clipboard/clipboard"
+
+import type { Clipboard } from "app/services/AppServices"
+
+export const clipboard: Clipboard = {
+  getText: () => NativeClipboard.getString(),
+}
