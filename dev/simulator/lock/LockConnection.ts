@@ -58,7 +58,10 @@ export class LockConnection implements PeripheralLinkListener {
   }
 
   onSubscribe(): void {
-    if (this.challenge) return this.close()
+    if (this.challenge) {
+      this.close()
+      return
+    }
     const { serial, model } = this.device.identity
     const nonce = randomBytes(NONCE_BYTE_COUNT)
     const frame = this.send({ type: "challenge", version: PROTOCOL_VERSION, serial, model, nonce })
