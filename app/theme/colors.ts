@@ -11,7 +11,7 @@ export const lightColors = {
   textSecondary: palette.neutral600,
   /** Text and icons on a `primary`, `error` or `text` fill. */
   onFill: palette.white,
-  neutralTint: palette.neutral100,
+  neutralTint: palette.neutral90,
   primary: palette.green700,
   primaryTint: palette.green100,
   unlocked: palette.amber700,

@@ -2,6 +2,7 @@ export const palette = {
   white: "#FFFFFF",
   neutral50: "#F4F5F4",
   neutral75: "#F2F4F2",
+  neutral90: "#EAEDEB",
   neutral100: "#E8EBE9",
   neutral200: "#DADFDC",
   neutral400: "#9AA39D",

@@ -75,6 +75,8 @@ export default defineConfig(({ mode }) => {
     },
     server: { host: "127.0.0.1" },
     preview: { host: "127.0.0.1" },
-    build: { rolldownOptions: { moduleTypes: { ".js": "jsx" } } },
+    build: {
+      rolldownOptions: { moduleTypes: { ".js": "jsx" }, checks: { moduleLevelDirective: false } },
+    },
   }
 })

@@ -1,5 +1,6 @@
 import { Portal } from "@gorhom/portal"
 import { type ReactElement, type ReactNode, useEffect, useId, useState } from "react"
+import { Keyboard } from "react-native"
 
 import { timing } from "app/theme/timing"
 
@@ -25,6 +26,11 @@ export function SheetPortal({
     setWasOpen(isOpen)
     if (isOpen) setOpenCount(openCount + 1)
   }
+
+  // A keyboard left open by the screen would hide the sheet.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss()
+  }, [isOpen])
 
   const isClosing = !isOpen && content !== null
   useEffect(() => {
