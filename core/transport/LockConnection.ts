@@ -5,7 +5,7 @@ import { toLockStatus } from "./conversions"
 import type { GattClient } from "./GattClient"
 import { type HandshakeContext, receiveChallenge } from "./handshakes"
 import { LockClient } from "./LockClient"
-import { isLockError, LockError } from "./LockError"
+import { LockError } from "./LockError"
 import type { LockSession, LockStatus } from "./lockTypes"
 import { OpenSession } from "./OpenSession"
 
@@ -71,7 +71,7 @@ export class LockConnection {
     this.client?.close(cause)
     this.gattClient.disconnect(this.bleId)
     this.rejectOpen?.(
-      isLockError(cause, "timeout", "connection_lost")
+      cause.code === "timeout" || cause.code === "connection_lost"
         ? new LockError("out_of_range", cause.message)
         : cause,
     )

@@ -1,0 +1,112 @@
+import range from "lodash/range"
+
+import {
+  expectLockError,
+  LOCK_OPTIONS,
+  TransportHarness,
+  waitUntilSettled,
+} from "test/transport/TransportHarness"
+
+beforeEach(() => {
+  jest.useFakeTimers()
+})
+
+afterEach(() => {
+  jest.clearAllTimers()
+})
+
+function appendLogEntries({ lock }: TransportHarness, entryCount: number) {
+  return lock.appendLogEntries(range(entryCount).map((index) => ({ at: index, action: "unlock" })))
+}
+
+async function createAdminHarness() {
+  const harness = new TransportHarness()
+  await harness.connectAsAdmin()
+  return harness
+}
+
+describe("readLog", () => {
+  it.each([23, 185, 517])("returns every entry once across pages at MTU %i", async (mtu) => {
+    const harness = new TransportHarness({ mtu })
+    const expectedEntries = appendLogEntries(harness, 60)
+    await harness.connect()
+    const logEntries = []
+    let hasMore = true
+    while (hasMore) {
+      const page = await waitUntilSettled(
+        harness.transport.readLog(harness.bleId, logEntries.length),
+      )
+      logEntries.push(...page.logEntries)
+      hasMore = page.hasMore
+    }
+    expect(logEntries).toEqual(expectedEntries)
+  })
+
+  it("reports overwritten entries as a gap", async () => {
+    const harness = new TransportHarness()
+    appendLogEntries(harness, 1_005)
+    await harness.connect()
+    const page = await waitUntilSettled(harness.transport.readLog(harness.bleId, 0))
+    expect(page.hasGap).toBe(true)
+  })
+})
+
+describe("admin requests", () => {
+  it("changes only the given settings and reports the new status", async () => {
+    const { transport, bleId, statuses } = await createAdminHarness()
+    await waitUntilSettled(transport.setSettings(bleId, { delayEnabled: true }))
+    expect(statuses.at(-1)?.settings).toEqual({
+      delayEnabled: true,
+      delaySeconds: 30,
+      openingTimeSeconds: 5,
+    })
+  })
+
+  it("changes a PIN and keeps its leading zeros", async () => {
+    const { transport, bleId, lock } = await createAdminHarness()
+    const logEntry = await waitUntilSettled(transport.setPin(bleId, "user", "0042"))
+    expect(lock.pins.user).toBe("0042")
+    expect(logEntry?.action).toBe("pin_change")
+  })
+
+  it("passes on the lock's refusal", async () => {
+    const { transport, bleId } = await createAdminHarness()
+    await expectLockError(transport.setPin(bleId, "user", LOCK_OPTIONS.adminPin), "pin_conflict")
+  })
+
+  it("refuses a malformed PIN without writing it or quoting it", async () => {
+    const { transport, bleId, packets } = await createAdminHarness()
+    packets.length = 0
+    await expect(transport.setPin(bleId, "user", "123456789")).rejects.toMatchObject({
+      code: "invalid_request",
+      message: expect.not.stringContaining("123456789"),
+    })
+    await jest.advanceTimersByTimeAsync(1_000)
+    expect(packets).toEqual([])
+  })
+
+  it("lists the grants of every page", async () => {
+    const harness = new TransportHarness({ mtu: 23 })
+    const labels = range(10).map((index) => `Phone ${index}`)
+    labels.forEach((label) => harness.lock.provisionCredential("user", label))
+    await harness.connectAsAdmin()
+    const grants = await waitUntilSettled(harness.transport.listGrants(harness.bleId))
+    expect(grants.map(({ label }) => label)).toEqual([...labels, "Phone"])
+  })
+
+  it("revokes a listed grant", async () => {
+    const harness = await createAdminHarness()
+    const { transport, bleId, lock } = harness
+    const lostCredential = lock.provisionCredential("user", "Lost phone")
+    const grants = await waitUntilSettled(transport.listGrants(bleId))
+    await waitUntilSettled(
+      transport.revokeGrant(bleId, grants.find(({ isCaller }) => !isCaller)!.grantId),
+    )
+    await expectLockError(harness.startConnect(lostCredential), "unknown_credential")
+  })
+
+  it("refuses a malformed grant id", async () => {
+    const { transport, bleId } = await createAdminHarness()
+    await expectLockError(transport.revokeGrant(bleId, "xyz"), "invalid_request")
+  })
+})
