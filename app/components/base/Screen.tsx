@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
+import { TabBarLayoutContext } from "@react-navigation/bottom-tabs"
 import { type ReactElement, type ReactNode, useContext } from "react"
 import { KeyboardAvoidingView, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
@@ -18,7 +18,7 @@ interface ScreenProps {
 export function Screen({ preset = "scroll", header, footer, children }: ScreenProps): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined
+  const hasTabBar = useContext(TabBarLayoutContext) !== undefined
   const bottomInset = hasTabBar ? 0 : insets.bottom
   return (
     <View

@@ -7,7 +7,7 @@ import { Illustration } from "./Illustration"
 export function BluetoothIllustration(): ReactElement {
   return (
     <Illustration>
-      <Rect x={114} y={26} width={72} height={128} rx={14} />
+      <Rect transform="translate(114 26)" width={72} height={128} rx={14} />
       <Path
         d="M140 37h20M140 143h20M78 56a56 56 0 0 0 0 68M222 56a56 56 0 0 1 0 68"
         fill="none"

@@ -11,7 +11,7 @@ export function FirmwareIllustration(): ReactElement {
         fill="none"
       />
       <Path d="M80 90H56M220 90h24M80 66H70l-10-10M220 114h10l10 10" fill="none" opacity={0.35} />
-      <Rect x={104} y={44} width={92} height={92} rx={14} />
+      <Rect transform="translate(104 44)" width={92} height={92} rx={14} />
       <Circle cx={150} cy={90} r={28} fill="currentColor" fillOpacity={0.15} />
       <Path d="M150 103V78M139 88l11-11 11 11" fill="none" />
     </Illustration>

@@ -6,7 +6,7 @@ import { Illustration } from "./Illustration"
 export function NoActivityIllustration(): ReactElement {
   return (
     <Illustration>
-      <Rect x={78} y={32} width={116} height={116} rx={12} />
+      <Rect transform="translate(78 32)" width={116} height={116} rx={12} />
       <Path d="M100 66v12M100 102v12M116 58h56M116 90h36M116 122h30" fill="none" opacity={0.35} />
       <Circle cx={100} cy={58} r={4} fill="currentColor" />
       <Circle cx={100} cy={90} r={5} />

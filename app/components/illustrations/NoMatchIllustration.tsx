@@ -6,7 +6,7 @@ import { Illustration } from "./Illustration"
 export function NoMatchIllustration(): ReactElement {
   return (
     <Illustration>
-      <Rect x={70} y={36} width={132} height={104} rx={12} />
+      <Rect transform="translate(70 36)" width={132} height={104} rx={12} />
       <Circle cx={90} cy={62} r={4} fill="currentColor" />
       <Circle cx={90} cy={88} r={4} fill="currentColor" />
       <Circle cx={90} cy={114} r={4} fill="currentColor" />

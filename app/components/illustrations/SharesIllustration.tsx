@@ -7,8 +7,8 @@ import { Illustration } from "./Illustration"
 export function SharesIllustration(): ReactElement {
   return (
     <Illustration>
-      <Rect x={58} y={40} width={60} height={104} rx={12} />
-      <Rect x={182} y={40} width={60} height={104} rx={12} />
+      <Rect transform="translate(58 40)" width={60} height={104} rx={12} />
+      <Rect transform="translate(182 40)" width={60} height={104} rx={12} />
       <Path d="M80 50h16M204 50h16M80 134h16M204 134h16" fill="none" opacity={0.35} />
       <Glyph name="locked" centerX={88} centerY={90} size={38} />
       <Glyph name="key-fill" centerX={212} centerY={91} size={34} />
