@@ -3,7 +3,7 @@ import fc from "fast-check"
 
 import { encodeFrame, splitIntoPackets } from "core/protocol/frames"
 import { SecureChannel } from "core/protocol/SecureChannel"
-import { OPEN_SESSION_RESPONSE, SCRIPTED_STATUS,ScriptedLock } from "test/transport/ScriptedLock"
+import { OPEN_SESSION_RESPONSE, SCRIPTED_STATUS, ScriptedLock } from "test/transport/ScriptedLock"
 import {
   expectLockError,
   TransportHarness,

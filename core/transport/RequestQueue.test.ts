@@ -1,4 +1,4 @@
-import { SCRIPTED_STATUS,ScriptedLock } from "test/transport/ScriptedLock"
+import { SCRIPTED_STATUS, ScriptedLock } from "test/transport/ScriptedLock"
 import {
   expectLockError,
   measureSimulatedTimeMs,
