@@ -10,6 +10,7 @@ const ESM_PACKAGES = [
   "@shopify",
   "cborg",
   "crypto-es",
+  "mobx(-react-lite)?",
   "nanoid",
   "p-queue",
   "p-timeout",
@@ -19,6 +20,10 @@ module.exports = {
   preset: "@react-native/jest-preset",
   roots: ["app", "core", "dev", "test"],
   modulePaths: ["<rootDir>"],
+  // cborg has only an `import` export, which Jest does not resolve.
+  moduleNameMapper: { "^cborg$": "<rootDir>/node_modules/cborg/cborg.js" },
+  // With a cold cache, the first render also compiles the modules that React Native loads lazily.
+  testTimeout: 120_000,
   resolver: "<rootDir>/test/setup/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup", "@shopify/flash-list/jestSetup"],
   setupFilesAfterEnv: [

@@ -13,6 +13,7 @@ import { quickAction } from "./en/quickAction"
 import { settings } from "./en/settings"
 import { sharing } from "./en/sharing"
 import { shell } from "./en/shell"
+import { status } from "./en/status"
 
 export const english = {
   activity,
@@ -30,4 +31,5 @@ export const english = {
   settings,
   sharing,
   shell,
+  status,
 } as const

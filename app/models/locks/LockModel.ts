@@ -1,7 +1,7 @@
 import { action, computed, makeObservable, observable } from "mobx"
 
 import type { BluetoothStore } from "app/models/connections/BluetoothStore"
-import { LockLink } from "app/models/connections/LockLink"
+import { PoolLink } from "app/models/connections/PoolLink"
 import type { ScanStore } from "app/models/connections/ScanStore"
 import type { SettingsStore } from "app/models/settings/SettingsStore"
 import type { TimeStore } from "app/models/system/TimeStore"
@@ -20,7 +20,7 @@ export class LockModel {
   readonly id: string
   /** Each field is observable separately. Change it through `LockStore`, which also stores it. */
   readonly record: Readonly<Lock>
-  readonly link = new LockLink()
+  readonly link = new PoolLink()
   /** When the lock expects to lock itself, in monotonic time. */
   private relockAtMs: number | null = null
 

@@ -3,7 +3,7 @@ import { action, makeObservable, observable } from "mobx"
 import type { LinkState } from "core/connections/poolRules"
 
 /** The in-memory connection state of one lock. Times are monotonic. Only `state` is observable. */
-export class LockLink {
+export class PoolLink {
   state: LinkState = "closed"
   /** The address of the current attempt or session. */
   bleId: string | null = null

@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import type { ReactElement } from "react"
+
+import { LocksScreen } from "app/screens/locks/LocksScreen"
+import { ActivityScreen } from "app/screens/activity/ActivityScreen"
+import { GroupsScreen } from "app/screens/groups/GroupsScreen"
+import { SettingsScreen } from "app/screens/settings/SettingsScreen"
+
+import type { TabParams } from "./routes"
+import { TabBar } from "./TabBar"
+
+const Tab = createBottomTabNavigator<TabParams>()
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Locks" component={LocksScreen} />
+      <Tab.Screen name="Activity" component={ActivityScreen} />
+      <Tab.Screen name="Groups" component={GroupsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  )
+}
