@@ -33,7 +33,9 @@ export const App = observer(function App({ services }: { services: AppServices }
       <ErrorBoundary services={services}>
         <UiProvider cover={isLocked ? <AppLockScreen /> : null}>
           {status === "ready" && <AppNavigation />}
-          {status === "failed" && <FailureScreen cause="launch" onRetry={() => void launcher.start()} />}
+          {status === "failed" && (
+            <FailureScreen cause="launch" onRetry={() => void launcher.start()} />
+          )}
         </UiProvider>
       </ErrorBoundary>
     </AppContext>

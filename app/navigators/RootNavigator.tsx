@@ -1,20 +1,20 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ReactElement } from "react"
 
+import { LockActivityScreen } from "app/screens/activity/LockActivityScreen"
 import { AddLockScreen } from "app/screens/addLock/AddLockScreen"
 import { PairLockScreen } from "app/screens/addLock/PairLockScreen"
 import { RestoreAccessScreen } from "app/screens/addLock/RestoreAccessScreen"
-import { LockDetailScreen } from "app/screens/lockDetail/LockDetailScreen"
-import { LockActivityScreen } from "app/screens/activity/LockActivityScreen"
 import { AdminScreen } from "app/screens/admin/AdminScreen"
 import { ChangePinScreen } from "app/screens/admin/ChangePinScreen"
 import { GrantsScreen } from "app/screens/admin/GrantsScreen"
 import { FirmwareScreen } from "app/screens/firmware/FirmwareScreen"
-import { ShareLocksScreen } from "app/screens/share/ShareLocksScreen"
 import { ImportShareScreen } from "app/screens/importShare/ImportShareScreen"
-import { IssuedSharesScreen } from "app/screens/issuedShares/IssuedSharesScreen"
 import { IssuedShareDetailScreen } from "app/screens/issuedShares/IssuedShareDetailScreen"
+import { IssuedSharesScreen } from "app/screens/issuedShares/IssuedSharesScreen"
+import { LockDetailScreen } from "app/screens/lockDetail/LockDetailScreen"
 import { LicensesScreen } from "app/screens/settings/LicensesScreen"
+import { ShareLocksScreen } from "app/screens/share/ShareLocksScreen"
 
 import type { RootParams } from "./routes"
 import { TabNavigator } from "./TabNavigator"
@@ -29,7 +29,11 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="AddLock" component={AddLockScreen} />
       <Stack.Screen name="PairLock" component={PairLockScreen} />
       <Stack.Screen name="RestoreAccess" component={RestoreAccessScreen} />
-      <Stack.Screen name="LockDetail" component={LockDetailScreen} getId={({ params }) => params.lockId} />
+      <Stack.Screen
+        name="LockDetail"
+        component={LockDetailScreen}
+        getId={({ params }) => params.lockId}
+      />
       <Stack.Screen name="LockActivity" component={LockActivityScreen} />
       <Stack.Screen name="Admin" component={AdminScreen} />
       <Stack.Screen name="ChangePin" component={ChangePinScreen} />

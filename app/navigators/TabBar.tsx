@@ -14,7 +14,11 @@ import type { TabParams } from "./routes"
 
 const TABS: { name: keyof TabParams; icon: IconName; selectedIcon: IconName }[] = [
   { name: "Locks", icon: "lock-key", selectedIcon: "lock-key-fill" },
-  { name: "Activity", icon: "clock-counter-clockwise", selectedIcon: "clock-counter-clockwise-fill" },
+  {
+    name: "Activity",
+    icon: "clock-counter-clockwise",
+    selectedIcon: "clock-counter-clockwise-fill",
+  },
   { name: "Groups", icon: "folder", selectedIcon: "folder-fill" },
   { name: "Settings", icon: "gear", selectedIcon: "gear-fill" },
 ]

@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
 
-import { LocksScreen } from "app/screens/locks/LocksScreen"
 import { ActivityScreen } from "app/screens/activity/ActivityScreen"
 import { GroupsScreen } from "app/screens/groups/GroupsScreen"
+import { LocksScreen } from "app/screens/locks/LocksScreen"
 import { SettingsScreen } from "app/screens/settings/SettingsScreen"
 
 import type { TabParams } from "./routes"

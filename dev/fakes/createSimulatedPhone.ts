@@ -1,7 +1,7 @@
-import type { SimulatedGattClient } from "dev/simulator/SimulatedGattClient"
-import type { SimulatedRadio } from "dev/simulator/SimulatedRadio"
 import { BluetoothLockTransport } from "core/transport/BluetoothLockTransport"
 import type { LockTransport } from "core/transport/LockTransport"
+import type { SimulatedGattClient } from "dev/simulator/SimulatedGattClient"
+import type { SimulatedRadio } from "dev/simulator/SimulatedRadio"
 
 import { createFakeServices, type FakeServices } from "./createFakeServices"
 

@@ -27,7 +27,10 @@ export function NameSheet({
 }: SheetProps & NameFormProps): ReactElement {
   return (
     <Sheet {...sheet}>
-      <NameForm {...{ label, initialName, placeholder, confirmLabel, onSave }} onClose={sheet.onClose} />
+      <NameForm
+        {...{ label, initialName, placeholder, confirmLabel, onSave }}
+        onClose={sheet.onClose}
+      />
     </Sheet>
   )
 }

@@ -6,7 +6,8 @@ import { Text } from "app/components/base/Text"
 import { translate } from "app/i18n/translate"
 import { useTheme } from "app/theme/theme"
 
-const OUTLINE_PATH = "M3 .6h9.6A2.4 2.4 0 0 1 15 3v5a2.4 2.4 0 0 1-2.4 2.4H3A2.4 2.4 0 0 1 .6 8V3A2.4 2.4 0 0 1 3 .6ZM17 4v3"
+const OUTLINE_PATH =
+  "M3 .6h9.6A2.4 2.4 0 0 1 15 3v5a2.4 2.4 0 0 1-2.4 2.4H3A2.4 2.4 0 0 1 .6 8V3A2.4 2.4 0 0 1 3 .6ZM17 4v3"
 const FULL_WIDTH = 11
 const MIN_WIDTH = 1.5
 

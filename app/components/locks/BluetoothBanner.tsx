@@ -29,7 +29,9 @@ export const BluetoothBanner = observer(function BluetoothBanner(): ReactElement
       tone="unlocked"
       icon="bluetooth-slash"
       title={translate(`shell.bluetooth.${status}.title`)}
-      message={translate(error ? "shell.bluetooth.openFailed" : `shell.bluetooth.${status}.message`)}
+      message={translate(
+        error ? "shell.bluetooth.openFailed" : `shell.bluetooth.${status}.message`,
+      )}
       action={status === "unsupported" ? undefined : action}
     />
   )

@@ -20,7 +20,9 @@ export function ConnectionDot({ connection }: { connection: ConnectionState }): 
         fill={connection === "connected" ? color : "none"}
       />
       {connection === "connecting" && <Path d="M5 1.4a3.6 3.6 0 0 1 0 7.2Z" fill={color} />}
-      {connection === "out_of_range" && <Path d="M2.4 7.6 7.6 2.4" stroke={color} strokeWidth={1.4} />}
+      {connection === "out_of_range" && (
+        <Path d="M2.4 7.6 7.6 2.4" stroke={color} strokeWidth={1.4} />
+      )}
     </Svg>
   )
 }
