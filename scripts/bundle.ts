@@ -35,8 +35,9 @@ function compileBundle(bundlePath: string, bytecodePath: string): void {
   if (!hermesc) {
     throw new Error(`hermes-compiler has no binary for platform ${process.platform}`)
   }
+  const packageDirectory = path.dirname(require.resolve("hermes-compiler/package.json"))
   execFileSync(
-    path.join("node_modules/hermes-compiler/hermesc", hermesc),
+    path.join(packageDirectory, "hermesc", hermesc),
     ["-emit-binary", "-O", "-w", "-output-source-map", "-out", bytecodePath, bundlePath],
     { stdio: "inherit" },
   )

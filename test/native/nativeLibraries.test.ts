@@ -3,12 +3,11 @@ import { existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs"
 import { tmpdir } from "node:os"
 import path from "node:path"
 
-import packageJson from "package.json"
-
 import { readAndroidXml, readText, resolvePath } from "./projectFiles"
 
 const CODEGEN_TIMEOUT_MS = 180_000
 
+const packageJson = JSON.parse(readText("package.json"))
 const nativeLibraries = Object.keys(packageJson.dependencies).filter(
   (name) => name !== "react-native" && existsSync(resolvePath("node_modules", name, "android/src")),
 )

@@ -1,6 +1,3 @@
-import appJson from "app.json"
-import packageJson from "package.json"
-
 import {
   IOS_SOURCE_DIRECTORY,
   readAndroidXml,
@@ -12,6 +9,8 @@ import {
 const APPLICATION_ID = "com.digitallockcontrol.app"
 const URL_SCHEME = "digitallockcontrol"
 
+const appJson = JSON.parse(readText("app.json"))
+const packageJson = JSON.parse(readText("package.json"))
 const { manifest } = readAndroidXml("AndroidManifest.xml")
 const gradleScript = readText("android/app/build.gradle")
 const infoPlist = readInfoPlist()
