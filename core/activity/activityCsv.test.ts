@@ -12,6 +12,7 @@ const TITLES = {
   result: "Result",
   source: "Source",
   who: "Who",
+  notes: "Notes",
 }
 const ROW = {
   at: Date.UTC(2026, 6, 1, 12, 30, 5),
@@ -22,10 +23,15 @@ const ROW = {
   result: "OK",
   source: "App",
   who: "Zoë",
+  notes: "Jammed",
+}
+
+function getTitle(column) {
+  return TITLES[column]
 }
 
 function exportAndParse(overrides) {
-  const csv = formatActivityCsvHeader(TITLES) + formatActivityCsvRows([{ ...ROW, ...overrides }])
+  const csv = formatActivityCsvHeader(getTitle) + formatActivityCsvRows([{ ...ROW, ...overrides }])
   return parse(csv, { header: true, delimiter: ",", newline: "\r\n" }).data[0]
 }
 
@@ -34,8 +40,8 @@ afterEach(() => {
 })
 
 test("the header has a byte order mark, the titles and CRLF", () => {
-  expect(formatActivityCsvHeader(TITLES)).toBe(
-    '\uFEFF"Time","Lock","Serial","Group","Action","Result","Source","Who"\r\n',
+  expect(formatActivityCsvHeader(getTitle)).toBe(
+    '\uFEFF"Time","Lock","Serial","Group","Action","Result","Source","Who","Notes"\r\n',
   )
 })
 
@@ -47,6 +53,7 @@ test("each field is in its column", () => {
     Result: "OK",
     Source: "App",
     Who: "Zoë",
+    Notes: "Jammed",
   })
 })
 

@@ -13,11 +13,22 @@ export interface ActivityCsvRow {
   result: string
   source: string
   who: string | null
+  notes: string
 }
 
-export type ActivityCsvTitles = Record<keyof ActivityCsvRow, string>
+type Column = keyof ActivityCsvRow
 
-const COLUMNS = ["at", "lock", "serial", "group", "action", "result", "source", "who"] as const
+const COLUMNS = [
+  "at",
+  "lock",
+  "serial",
+  "group",
+  "action",
+  "result",
+  "source",
+  "who",
+  "notes",
+] as const
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = "\uFEFF"
 const LINE_ENDING = "\r\n"
@@ -26,27 +37,22 @@ const ISO_TIME_FORMAT = "yyyy-MM-dd'T'HH:mm:ssxxx"
 const FORMULA_PATTERN = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/
 
 /** Returns the file's first chunk. */
-export function formatActivityCsvHeader(titles: ActivityCsvTitles): string {
-  return BYTE_ORDER_MARK + formatLines([titles])
+export function formatActivityCsvHeader(getTitle: (column: Column) => string): string {
+  return BYTE_ORDER_MARK + formatLines([COLUMNS.map(getTitle)])
 }
 
 /** Returns a chunk to append after the header or after another chunk. */
 export function formatActivityCsvRows(rows: readonly ActivityCsvRow[]): string {
-  return formatLines(
-    rows.map((row) => ({
-      ...row,
-      at: format(row.at, ISO_TIME_FORMAT),
-      // A spreadsheet would read a bare 12345E10 or 00123456 as a number.
-      serial: `DLC-${row.serial}`,
-    })),
-  )
+  return rows.length > 0 ? formatLines(rows.map(getCells)) : ""
 }
 
-function formatLines(records: Record<keyof ActivityCsvRow, string | null>[]): string {
-  if (records.length === 0) {
-    return ""
-  }
-  const lines = records.map((record) => COLUMNS.map((column) => record[column] ?? ""))
+function getCells(row: ActivityCsvRow): string[] {
+  // A spreadsheet would read a bare serial such as 12345E10 or 00123456 as a number.
+  const cells = { ...row, at: format(row.at, ISO_TIME_FORMAT), serial: `DLC-${row.serial}` }
+  return COLUMNS.map((column) => cells[column] ?? "")
+}
+
+function formatLines(lines: string[][]): string {
   const options = { newline: LINE_ENDING, quotes: true, escapeFormulae: FORMULA_PATTERN }
   return unparse(lines, options) + LINE_ENDING
 }
