@@ -1,1 +1,67 @@
-export const addLock = {} as const
+export const addLock = {
+  title: "Add lock",
+  advertisedName: "DLC-{{serial}}",
+  pasteShare: "Paste a share link",
+  bluetooth: {
+    permission_needed: {
+      title: "Allow Bluetooth to find your lock",
+      message:
+        "Lock Control uses Bluetooth only to find and control your locks. Your phone will ask you next.",
+    },
+    permission_denied: {
+      title: "Bluetooth permission denied",
+      message: "Allow Bluetooth or Nearby devices in Settings, then come back to add your lock.",
+    },
+    off: {
+      title: "Bluetooth is off",
+      message: "Turn it on, and the search for your lock starts by itself.",
+    },
+    unsupported: {
+      title: "No Bluetooth on this phone",
+      message: "Locks need a phone with Bluetooth Low Energy.",
+    },
+    continue: "Continue",
+  },
+  scan: {
+    title: "Looking for locks",
+    message: "Pick the number printed on your lock.",
+    noneTitle: "No new locks found",
+    noneMessage: "Still looking. These usually help:",
+    advice: {
+      distance: "Stand next to the lock",
+      distanceHint: "Metal doors and panels block the signal.",
+      battery: "Check its battery",
+      batteryHint: "A lock with a flat battery can't be found.",
+      model: "Check its label",
+      modelHint: "The number on a supported lock starts with DLC.",
+    },
+    search: "Search by number",
+    noMatch: "No nearby lock has that number.",
+    nearby: "Nearby",
+    added: "Already added",
+    addedAs: "Already added as {{name}}",
+    signal: { strong: "Strong signal", good: "Good signal", weak: "Weak signal" },
+  },
+  pin: {
+    label: "PIN",
+    hint: "The lock's user PIN or admin PIN, 4 to 8 digits.",
+    rejected: "PIN rejected. Check it and try again.",
+    throttled: "Too many wrong PINs. The lock couldn't check this one.",
+    waitTitle: "Try again in {{countdown}}",
+    waitMessage: "The lock pauses after three wrong PINs. The correct user PIN may work sooner.",
+    checking: "Checking PIN…",
+  },
+  pair: {
+    title: "Set up lock",
+    name: "Name",
+    namePlaceholder: "For example, Side door",
+    submit: "Add lock",
+    done: "{{name}} added",
+  },
+  restore: {
+    title: "Enter PIN",
+    message: "The lock keeps its name, group and activity.",
+    submit: "Use this PIN",
+    done: "You can use {{name}}",
+  },
+} as const

@@ -44,9 +44,10 @@ export class PairingStore {
   ) {}
 
   async addLock({ serial, groupId, ...input }: AddLockInput): Promise<LockModel> {
+    const pin = parsePin(input.pin)
     const name = parseName(input.name, MAX_LOCK_NAME_LENGTH)
     this.locks.assertCanAdd([serial])
-    return this.pair(serial, input.pin, async ({ bleId, credential, session }) => {
+    return this.pair(serial, pin, async ({ bleId, credential, session }) => {
       const now = this.services.clock.getWallTimeMs()
       const identity = { serial, model: session.model, name, groupId }
       const record = {
@@ -60,7 +61,7 @@ export class PairingStore {
 
   /** Replaces a missing, refused or shared credential. The lock keeps its name and activity. */
   async restoreAccess(lock: LockModel, pinText: string): Promise<void> {
-    await this.pair(lock.record.serial, pinText, async ({ credential }) => {
+    await this.pair(lock.record.serial, parsePin(pinText), async ({ credential }) => {
       await this.credentials.replaceCredential(lock, credential)
       return lock
     })
@@ -68,10 +69,9 @@ export class PairingStore {
 
   private async pair(
     serial: string,
-    pinText: string,
+    pin: string,
     store: (pairing: Pairing) => Promise<LockModel>,
   ): Promise<LockModel> {
-    const pin = parsePin(pinText)
     const transport = this.services.lockTransport
     return this.pool.withReservedSlot(async () => {
       const pairing = await this.writePin(serial, pin)

@@ -1,0 +1,93 @@
+import { observer } from "mobx-react-lite"
+import { type ReactElement, useState } from "react"
+
+import { Card } from "app/components/base/Card"
+import { Header } from "app/components/base/Header"
+import { Screen } from "app/components/base/Screen"
+import { showToast } from "app/components/base/showToast"
+import { TextField } from "app/components/base/TextField"
+import { DiscardGuard } from "app/components/forms/DiscardGuard"
+import { GroupChoiceRow } from "app/components/groups/GroupChoiceRow"
+import { BluetoothBanner } from "app/components/locks/BluetoothBanner"
+import { translate } from "app/i18n/translate"
+import { useAppStores } from "app/models/AppContext"
+import { PinEntry } from "app/models/locks/PinEntry"
+import type { RootScreenProps } from "app/navigators/routes"
+import { useAsyncAction } from "app/utils/useAsyncAction"
+
+import { getFormErrors } from "./getFormErrors"
+import { PairingFooter } from "./PairingFooter"
+import { PinEntryField } from "./PinEntryField"
+import { SignalRow } from "./SignalRow"
+
+export const PairLockScreen = observer(function PairLockScreen({
+  navigation,
+  route,
+}: RootScreenProps<"PairLock">): ReactElement {
+  const { serial } = route.params
+  const { groups, pairing, time } = useAppStores()
+  const [pinEntry] = useState(() => new PinEntry(time))
+  const [name, setName] = useState("")
+  const [groupId, setGroupId] = useState<string | null>(null)
+  const { run, isPending, error, clearError } = useAsyncAction()
+  const errors = getFormErrors(error)
+
+  function addLock(): void {
+    run(async () => {
+      const lock = await pinEntry.submit((pin) => pairing.addLock({ serial, pin, name, groupId }))
+      showToast(translate("addLock.pair.done", { name: lock.record.name }))
+      if (navigation.isFocused()) {
+        navigation.popToTop()
+        navigation.navigate("LockDetail", { lockId: lock.id })
+      }
+    })
+  }
+
+  return (
+    <Screen
+      header={<Header title={translate("addLock.pair.title")} onBack={() => navigation.goBack()} />}
+      footer={
+        <PairingFooter
+          label={translate("addLock.pair.submit")}
+          isPending={isPending}
+          error={errors.form}
+          onDismissError={clearError}
+          onSubmit={addLock}
+        />
+      }
+    >
+      <BluetoothBanner />
+      <Card>
+        <SignalRow serial={serial} />
+      </Card>
+      <PinEntryField
+        entry={pinEntry}
+        error={errors.pin}
+        isDisabled={isPending}
+        onClearError={clearError}
+        onSubmit={addLock}
+      />
+      <TextField
+        label={translate("addLock.pair.name")}
+        placeholder={translate("addLock.pair.namePlaceholder")}
+        value={name}
+        error={errors.name}
+        isDisabled={isPending}
+        enterKeyHint="done"
+        onChangeText={(text) => {
+          setName(text)
+          if (errors.name) {
+            clearError()
+          }
+        }}
+        onSubmitEditing={addLock}
+      />
+      {groups.all.length > 0 && (
+        <Card>
+          <GroupChoiceRow groupId={groupId} onChange={setGroupId} />
+        </Card>
+      )}
+      <DiscardGuard hasInput={pinEntry.text !== "" || name !== ""} />
+    </Screen>
+  )
+})

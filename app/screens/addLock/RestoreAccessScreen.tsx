@@ -1,0 +1,75 @@
+import { observer } from "mobx-react-lite"
+import { type ReactElement, useState } from "react"
+
+import { Card } from "app/components/base/Card"
+import { Header } from "app/components/base/Header"
+import { Screen } from "app/components/base/Screen"
+import { Section } from "app/components/base/Section"
+import { showToast } from "app/components/base/showToast"
+import { DiscardGuard } from "app/components/forms/DiscardGuard"
+import { BluetoothBanner } from "app/components/locks/BluetoothBanner"
+import { translate } from "app/i18n/translate"
+import { useAppStores } from "app/models/AppContext"
+import { PinEntry } from "app/models/locks/PinEntry"
+import type { RootScreenProps } from "app/navigators/routes"
+import { useRouteLock } from "app/navigators/useRouteLock"
+import { useAsyncAction } from "app/utils/useAsyncAction"
+
+import { getFormErrors } from "./getFormErrors"
+import { PairingFooter } from "./PairingFooter"
+import { PinEntryField } from "./PinEntryField"
+import { SignalRow } from "./SignalRow"
+
+export const RestoreAccessScreen = observer(function RestoreAccessScreen({
+  navigation,
+  route,
+}: RootScreenProps<"RestoreAccess">): ReactElement {
+  const { pairing, time } = useAppStores()
+  const lock = useRouteLock(route.params.lockId)
+  const [pinEntry] = useState(() => new PinEntry(time))
+  const { run, isPending, error, clearError } = useAsyncAction()
+  const errors = getFormErrors(error)
+  const { name, serial } = lock.record
+
+  function restoreAccess(): void {
+    run(async () => {
+      await pinEntry.submit((pin) => pairing.restoreAccess(lock, pin))
+      showToast(translate("addLock.restore.done", { name }))
+      if (navigation.isFocused()) {
+        navigation.popTo("LockDetail", { lockId: lock.id })
+      }
+    })
+  }
+
+  return (
+    <Screen
+      header={
+        <Header title={translate("addLock.restore.title")} onBack={() => navigation.goBack()} />
+      }
+      footer={
+        <PairingFooter
+          label={translate("addLock.restore.submit")}
+          isPending={isPending}
+          error={errors.form}
+          onDismissError={clearError}
+          onSubmit={restoreAccess}
+        />
+      }
+    >
+      <BluetoothBanner />
+      <Section footnote={translate("addLock.restore.message")}>
+        <Card>
+          <SignalRow serial={serial} name={name} />
+        </Card>
+      </Section>
+      <PinEntryField
+        entry={pinEntry}
+        error={errors.pin}
+        isDisabled={isPending}
+        onClearError={clearError}
+        onSubmit={restoreAccess}
+      />
+      <DiscardGuard hasInput={pinEntry.text !== ""} />
+    </Screen>
+  )
+})
