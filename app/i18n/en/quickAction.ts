@@ -1,1 +1,25 @@
-export const quickAction = {} as const
+export const quickAction = {
+  group: { lock: "Lock all", unlock: "Unlock all" },
+  selection: { lock: "Lock selected", unlock: "Unlock selected" },
+  confirm: {
+    title: "Unlock {{count}} locks?",
+    message: "Every one in range will open, including those you can't see from here.",
+    button: "Unlock {{count}} locks",
+  },
+  progress: "{{finishedCount}} of {{lockCount}} done",
+  summary: "{{succeededCount}} succeeded, {{failedCount}} failed",
+  stopped: {
+    one: "Stopped. 1 lock was left as it was.",
+    other: "Stopped. {{count}} locks were left as they were.",
+  },
+  status: {
+    waiting: "Waiting",
+    searching: "Looking for it…",
+    connecting: "Connecting…",
+    cancelled: "Not sent",
+    ok: { lock: "Locked", unlock: "Unlocked" },
+  },
+  stop: "Stop",
+  stopping: "Stopping…",
+  retry: "Retry failed",
+} as const

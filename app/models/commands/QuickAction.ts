@@ -32,6 +32,7 @@ export class QuickAction {
       succeededLocks: computed,
       failedLocks: computed,
       cancelledLocks: computed,
+      sortedLocks: computed,
       finishedCount: computed,
       isRunning: computed,
       run: action,
@@ -50,6 +51,13 @@ export class QuickAction {
 
   get cancelledLocks(): LockModel[] {
     return this.filterLocks("cancelled")
+  }
+
+  /** In the original order while the action runs. Afterwards the failures are first. */
+  get sortedLocks(): readonly LockModel[] {
+    return this.isRunning
+      ? this.locks
+      : [...this.failedLocks, ...this.cancelledLocks, ...this.succeededLocks]
   }
 
   get finishedCount(): number {

@@ -11,20 +11,30 @@ import { QuickAction } from "./QuickAction"
 
 const MAX_UNCONFIRMED_UNLOCK_COUNT = 10
 
-export function needsConfirmation(command: LockCommand, lockCount: number): boolean {
-  return command === "unlock" && lockCount > MAX_UNCONFIRMED_UNLOCK_COUNT
+interface UnconfirmedUnlock {
+  locks: readonly LockModel[]
+  groupName: string | null
 }
 
 /** The quick action that is running, or whose summary is showing. There is at most one. */
 export class QuickActionStore {
   current: QuickAction | null = null
+  unconfirmedUnlock: UnconfirmedUnlock | null = null
 
   constructor(
     private readonly sender: CommandSender,
     private readonly lifecycle: LifecycleStore,
     private readonly haptics: Haptics,
   ) {
-    makeObservable(this, { current: observableRef, run: action, dismiss: action })
+    makeObservable(this, {
+      current: observableRef,
+      unconfirmedUnlock: observableRef,
+      request: action,
+      confirmUnlock: action,
+      cancelUnlock: action,
+      run: action,
+      dismiss: action,
+    })
   }
 
   start(): Unsubscribe {
@@ -36,6 +46,26 @@ export class QuickActionStore {
         }
       },
     )
+  }
+
+  /** Runs the action, unless it unlocks more than 10 locks: that waits for `confirmUnlock`. */
+  request(command: LockCommand, locks: readonly LockModel[], groupName: string | null): void {
+    if (command === "unlock" && locks.length > MAX_UNCONFIRMED_UNLOCK_COUNT) {
+      this.unconfirmedUnlock = { locks, groupName }
+    } else {
+      void this.run(command, locks, groupName)
+    }
+  }
+
+  confirmUnlock(): void {
+    if (this.unconfirmedUnlock) {
+      void this.run("unlock", this.unconfirmedUnlock.locks, this.unconfirmedUnlock.groupName)
+      this.unconfirmedUnlock = null
+    }
+  }
+
+  cancelUnlock(): void {
+    this.unconfirmedUnlock = null
   }
 
   /** Resolves when every lock has an outcome. Does nothing while another action is running. */

@@ -1,0 +1,112 @@
+import { observer } from "mobx-react-lite"
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { Gesture, GestureDetector } from "react-native-gesture-handler"
+
+import { Badge } from "app/components/base/Badge"
+import { Icon } from "app/components/base/Icon"
+import { IconButton } from "app/components/base/IconButton"
+import { Row } from "app/components/base/Row"
+import { Stack } from "app/components/base/Stack"
+import { Text } from "app/components/base/Text"
+import { Touchable } from "app/components/base/Touchable"
+import { translate } from "app/i18n/translate"
+import { useAppServices, useAppStores } from "app/models/AppContext"
+import type { LockListStore } from "app/models/lockList/LockListStore"
+import { spacing } from "app/theme/spacing"
+import { summarizeGroup, type SummaryPart } from "core/locks/groupSummary"
+import type { GroupItem } from "core/locks/lockTree"
+
+import { GroupCheckbox } from "./GroupCheckbox"
+
+interface GroupHeaderProps extends GroupItem {
+  list: LockListStore
+  onOpenMenu: (groupId: string | null) => void
+}
+
+function formatSummaryPart({ type, count }: SummaryPart): string {
+  return translate(`locks.summary.${type}`, { count })
+}
+
+export const GroupHeader = observer(function GroupHeader({
+  groupId,
+  depth,
+  lockCount,
+  isCollapsed,
+  list,
+  onOpenMenu,
+}: GroupHeaderProps): ReactElement {
+  const { groups } = useAppStores()
+  const { haptics } = useAppServices()
+  const name = groups.findById(groupId)?.name ?? translate("status.ungrouped")
+  const locks = groups.getLocksWithSubgroups(groupId)
+  const summary = summarizeGroup(locks)
+  const count =
+    lockCount === locks.length
+      ? String(lockCount)
+      : translate("locks.results.count", { matchCount: lockCount, total: locks.length })
+  const label = [
+    name,
+    translate("status.lockCount", { count: locks.length }),
+    ...summary.map(formatSummaryPart),
+  ].join(", ")
+
+  const longPress = Gesture.LongPress()
+    .withTestId(`group-long-press-${groupId ?? "ungrouped"}`)
+    .enabled(!list.selection.isActive)
+    .runOnJS(true)
+    .onStart(() => {
+      haptics.trigger("selection")
+      onOpenMenu(groupId)
+    })
+
+  return (
+    <Row gap="none" style={{ paddingLeft: spacing.xs + (depth - 1) * spacing.lg }}>
+      <GestureDetector gesture={longPress} touchAction="pan-y">
+        <View collapsable={false} style={styles.fill}>
+          <Touchable
+            aria-label={label}
+            aria-expanded={!isCollapsed}
+            onPress={() => list.toggleGroup(groupId)}
+            style={styles.toggle}
+          >
+            <Icon name={isCollapsed ? "caret-right" : "caret-down"} size={16} />
+            <Row isFlexible>
+              <Text preset="bodyStrong" numberOfLines={2}>
+                {name}
+              </Text>
+              <Badge label={count} />
+            </Row>
+            <Stack align="flex-end" style={styles.summary}>
+              {summary.map((part) => (
+                <Text
+                  key={part.type}
+                  preset="caption"
+                  align="right"
+                  color={part.type === "unlocked" ? "unlocked" : "textSecondary"}
+                >
+                  {formatSummaryPart(part)}
+                </Text>
+              ))}
+            </Stack>
+          </Touchable>
+        </View>
+      </GestureDetector>
+      {list.selection.isActive ? (
+        <GroupCheckbox list={list} groupId={groupId} name={name} />
+      ) : (
+        <IconButton
+          icon="dots-three-bold"
+          label={translate("locks.group.menu", { name })}
+          onPress={() => onOpenMenu(groupId)}
+        />
+      )}
+    </Row>
+  )
+})
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  toggle: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  summary: { maxWidth: "50%" },
+})
