@@ -12,26 +12,36 @@ export type AuthenticationFailure = Exclude<AuthenticationResult, "success" | "u
 /** Requires the phone's own authentication at launch and after 60 s in the background. */
 export class AppLockStore {
   isLocked = true
+  /**
+   * Blocks a second prompt. Backgrounding resets it, because it can leave a prompt pending forever.
+   * That prompt's result still counts: Android's passcode screen also backgrounds the app.
+   */
   isPrompting = false
   /** Whether the phone has a passcode or biometrics. */
   isAvailable = true
-  /** The app opened without the authentication that it would otherwise have required. */
-  hasUnavailableNotice = false
   failure: AuthenticationFailure | null = null
+  /** True from locking until the first prompt. Only the user starts later prompts. */
+  private isPromptDue = false
+  private isNoticeDismissed = false
+  /** Only the result of the prompt with this id is used. */
+  private currentPromptId = 0
 
   constructor(
     private readonly authentication: DeviceAuthentication,
     private readonly settings: SettingsStore,
     private readonly lifecycle: LifecycleStore,
   ) {
-    makeObservable<this, "lockApp" | "applyResult">(this, {
+    makeObservable<this, "isPromptDue" | "isNoticeDismissed" | "lockApp" | "applyResult">(this, {
       isLocked: observable,
       isPrompting: observable,
       isAvailable: observable,
-      hasUnavailableNotice: observable,
       failure: observable,
+      isPromptDue: observable,
+      isNoticeDismissed: observable,
       isEnabled: computed,
+      hasUnavailableNotice: computed,
       dismissNotice: action,
+      unlock: action,
       lockApp: action,
       applyResult: action,
     })
@@ -39,6 +49,11 @@ export class AppLockStore {
 
   get isEnabled(): boolean {
     return this.isAvailable && this.isRequested
+  }
+
+  /** The app opened without the authentication that it would otherwise have required. */
+  get hasUnavailableNotice(): boolean {
+    return this.isRequested && !this.isAvailable && !this.isNoticeDismissed
   }
 
   private get isRequested(): boolean {
@@ -50,77 +65,95 @@ export class AppLockStore {
     await this.refreshAvailability()
     runInAction(() => {
       this.isLocked = this.isEnabled
-      this.hasUnavailableNotice = this.isRequested && !this.isAvailable
+      this.isPromptDue = this.isEnabled
     })
   }
 
-  /** Prompts once each time the app locks, as soon as it is active. After that the user retries. */
+  /** Prompts once each time the app locks, as soon as it is active. */
   start(): Unsubscribe {
     return combineUnsubscribes([
       this.lifecycle.subscribeToBackgroundTimeout(() => {
-        this.lockApp()
+        // `isAvailable` may be stale here. A phone without authentication answers `unavailable`.
+        if (this.isRequested) this.lockApp()
       }),
       reaction(
-        () => this.isLocked && !this.failure && this.lifecycle.status === "active",
-        (needsPrompt) => {
-          if (needsPrompt) {
-            void this.unlock()
-          }
+        () => this.isPromptDue && this.lifecycle.status === "active",
+        (canPrompt) => {
+          if (canPrompt) void this.unlock()
         },
         { fireImmediately: true },
+      ),
+      reaction(
+        () => this.lifecycle.isForeground,
+        (isForeground) => {
+          if (isForeground) void this.refreshAvailability()
+          else this.isPrompting = false
+        },
       ),
     ])
   }
 
-  async refreshAvailability(): Promise<void> {
-    const isAvailable = await this.authentication.isAvailable()
-    runInAction(() => (this.isAvailable = isAvailable))
-  }
-
   async unlock(): Promise<void> {
-    if (!this.isPrompting) {
-      this.applyResult(await this.prompt(translate("appLock.unlockPrompt")))
+    if (this.isPrompting) {
+      return
+    }
+    this.isPromptDue = false
+    this.failure = null
+    const result = await this.showPrompt(translate("appLock.unlockPrompt"))
+    if (result !== null) {
+      this.applyResult(result)
     }
   }
 
   /** Either change needs authentication, and is stored only if that returns `success`. */
   async setEnabled(isEnabled: boolean): Promise<AuthenticationResult> {
-    if (this.isPrompting) {
-      return "cancelled"
-    }
-    const result = await this.prompt(translate("appLock.changePrompt"))
-    await this.refreshAvailability()
+    const result = this.isPrompting
+      ? null
+      : await this.showPrompt(translate("appLock.changePrompt"))
     if (result === "success") {
       await this.settings.update({ appLock: isEnabled })
+    } else if (result === "unavailable") {
+      await this.refreshAvailability()
     }
-    return result
+    return result ?? "cancelled"
   }
 
   /** Stores the setting as off, so that the notice does not return at every launch. */
   async dismissNotice(): Promise<void> {
-    this.hasUnavailableNotice = false
+    this.isNoticeDismissed = true
     await this.settings.update({ appLock: false })
   }
 
-  private async prompt(title: string): Promise<AuthenticationResult> {
+  private async refreshAvailability(): Promise<void> {
+    const isAvailable = await this.authentication.isAvailable()
+    runInAction(() => (this.isAvailable = isAvailable))
+  }
+
+  /** Returns null if a newer prompt or a background timeout superseded this prompt. */
+  private async showPrompt(title: string): Promise<AuthenticationResult | null> {
+    this.currentPromptId += 1
+    const promptId = this.currentPromptId
     runInAction(() => (this.isPrompting = true))
     const result = await this.authentication.authenticate(title)
+    if (promptId !== this.currentPromptId) {
+      return null
+    }
     runInAction(() => (this.isPrompting = false))
     return result
   }
 
   private lockApp(): void {
-    if (this.isEnabled) {
-      this.isLocked = true
-      this.failure = null
-    }
+    this.currentPromptId += 1
+    this.isPrompting = false
+    this.isLocked = true
+    this.isPromptDue = true
+    this.failure = null
   }
 
   private applyResult(result: AuthenticationResult): void {
     if (result === "success" || result === "unavailable") {
       this.isLocked = false
       this.isAvailable = result === "success"
-      this.hasUnavailableNotice = result === "unavailable"
     } else {
       this.failure = result
     }
