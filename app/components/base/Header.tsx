@@ -9,12 +9,19 @@ import { Text } from "./Text"
 
 interface HeaderProps {
   title: string
+  subtitle?: string
   onBack?: () => void
   backPreset?: "back" | "close"
   action?: ReactNode
 }
 
-export function Header({ title, onBack, backPreset = "back", action }: HeaderProps): ReactElement {
+export function Header({
+  title,
+  subtitle,
+  onBack,
+  backPreset = "back",
+  action,
+}: HeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.side}>
@@ -26,9 +33,16 @@ export function Header({ title, onBack, backPreset = "back", action }: HeaderPro
           />
         )}
       </View>
-      <Text role="heading" preset="headline" align="center" numberOfLines={2} style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.title}>
+        <Text role="heading" preset="headline" align="center" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text preset="caption" color="textSecondary" align="center" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
       <View style={[styles.side, styles.action]}>{action}</View>
     </View>
   )
