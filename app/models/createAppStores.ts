@@ -86,7 +86,7 @@ export function createAppStores(services: AppServices): AppStores {
       settings,
       adminSessions,
     ),
-    firmware: new FirmwareStore(services, admin, pool, sessions, activity),
+    firmware: new FirmwareStore(services, admin, pool, activity),
     shareIssuer: new ShareIssuer(services, credentials, settings, issuedShares),
     shareImport: new ShareImportStore(services, locks, credentials, sessions),
   }

@@ -7,8 +7,12 @@ import type { FirmwareFiles, FirmwareImage } from "./FirmwareFiles"
 
 export const MIN_UPDATE_BATTERY = 30
 
+export function hasUpdateBattery({ battery }: Pick<Lock, "battery">): boolean {
+  return battery !== null && battery >= MIN_UPDATE_BATTERY
+}
+
 /** Compares `major.minor.revision` numerically. Positive if `first` is newer. */
-export function compareVersions(first: string, second: string): number {
+function compareVersions(first: string, second: string): number {
   const secondParts = second.split(".").map(Number)
   const differences = first
     .split(".")

@@ -10,6 +10,9 @@ import type { Unsubscribe } from "core/utils/Emitter"
 
 const IDLE_TIMEOUT_MS = 5 * 60_000
 
+/** Why a session's PIN can no longer be relied on. */
+export type PinInvalidation = "rejected" | "change_unconfirmed"
+
 interface AdminSession {
   pin: string
   verifiedAt: number
@@ -20,13 +23,14 @@ interface AdminSession {
 /** The admin PINs that have been proved recently. They are held in memory only. */
 export class AdminSessionStore {
   private readonly sessionsByLockId = observable.map<string, AdminSession>([], { deep: false })
+  private readonly invalidationsByLockId = observable.map<string, PinInvalidation>()
 
   constructor(
     private readonly clock: Clock,
     private readonly locks: LockStore,
     private readonly lifecycle: LifecycleStore,
   ) {
-    makeObservable(this, { openSession: action, endSession: action })
+    makeObservable(this, { openSession: action, endSession: action, invalidatePin: action })
   }
 
   start(): Unsubscribe {
@@ -51,6 +55,7 @@ export class AdminSessionStore {
   /** Call it only after the lock has accepted `pin` as its admin PIN. */
   openSession(lock: LockModel, pin: string): void {
     this.endSession(lock)
+    this.invalidationsByLockId.delete(lock.id)
     const session = { pin, verifiedAt: this.clock.getWallTimeMs(), runningTaskCount: 0 }
     this.sessionsByLockId.set(lock.id, session)
     this.restartIdleTimer(lock, session)
@@ -59,6 +64,16 @@ export class AdminSessionStore {
   endSession(lock: LockModel): void {
     clearTimeout(this.sessionsByLockId.get(lock.id)?.idleTimer)
     this.sessionsByLockId.delete(lock.id)
+  }
+
+  /** Ends the session, and keeps `cause` for the PIN prompt until the next session opens. */
+  invalidatePin(lock: LockModel, cause: PinInvalidation): void {
+    this.endSession(lock)
+    this.invalidationsByLockId.set(lock.id, cause)
+  }
+
+  getPinInvalidation(lock: LockModel): PinInvalidation | undefined {
+    return this.invalidationsByLockId.get(lock.id)
   }
 
   /** Runs `task` with the session's PIN. The idle timeout starts again when it ends. */

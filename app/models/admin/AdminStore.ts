@@ -12,13 +12,6 @@ import { parsePin } from "core/validation/parsePin"
 import type { AdminSessionStore } from "./AdminSessionStore"
 
 const BLOCK_SECONDS = 60
-/** Failures that can follow a written request without telling whether the lock ran it. */
-const UNANSWERED_CODES = [
-  "timeout",
-  "connection_lost",
-  "bluetooth_unavailable",
-  "protocol_error",
-] as const
 
 /** `unconfirmed`: the request was written and not answered, so the lock may have applied it. */
 export type AdminChangeOutcome = "confirmed" | "unconfirmed"
@@ -36,8 +29,11 @@ export class AdminStore {
 
   /** Seconds until the PIN prompt accepts another entry, or 0. Observable. */
   getBlockedSeconds(lock: LockModel): number {
-    const remainingMs = (lock.record.adminBlockedUntil ?? 0) - this.time.getWallTimeMs()
-    const seconds = Math.ceil(remainingMs / 1_000)
+    const { adminBlockedUntil } = lock.record
+    if (adminBlockedUntil === null) {
+      return 0
+    }
+    const seconds = Math.ceil((adminBlockedUntil - this.time.getWallTimeMs()) / 1_000)
     // A longer time means that the phone's clock was set back. The lock still enforces its block.
     return seconds > 0 && seconds <= BLOCK_SECONDS ? seconds : 0
   }
@@ -92,7 +88,7 @@ export class AdminStore {
     if (level === "admin" && outcome === "confirmed") {
       this.sessions.openSession(lock, pin)
     } else if (level === "admin") {
-      this.sessions.endSession(lock)
+      this.sessions.invalidatePin(lock, "change_unconfirmed")
     }
     return outcome
   }
@@ -129,7 +125,7 @@ export class AdminStore {
         this.activity.recordAction(lock, { ...event, result: "ok", source: "app", logEntry })
         return "confirmed"
       } catch (error) {
-        if (!isLockError(error, ...UNANSWERED_CODES)) {
+        if (!isLockError(error, "timeout", "connection_lost")) {
           throw error
         }
         const result = "timeout"
@@ -143,8 +139,8 @@ export class AdminStore {
     try {
       await this.transport.verifyAdminPin(bleId, pin)
     } catch (error) {
-      if (isLockError(error, "pin_rejected")) {
-        this.sessions.endSession(lock)
+      if (isLockError(error, "pin_rejected") && this.sessions.hasSession(lock)) {
+        this.sessions.invalidatePin(lock, "rejected")
       }
       if (isLockError(error, "pin_rejected", "throttled") && error.details.retryAfterMs) {
         const adminBlockedUntil = this.time.getWallTimeMs() + error.details.retryAfterMs

@@ -4,16 +4,17 @@ import { translate } from "app/i18n/translate"
 import type { ActivityStore } from "app/models/activity/ActivityStore"
 import type { AdminStore } from "app/models/admin/AdminStore"
 import type { ConnectionPool } from "app/models/connections/ConnectionPool"
-import type { SessionStore } from "app/models/connections/SessionStore"
 import type { LockModel } from "app/models/locks/LockModel"
 import type { AppServices } from "app/services/AppServices"
 import type { FirmwareImage } from "core/firmware/FirmwareFiles"
-import { findUpdate, MIN_UPDATE_BATTERY, readImage } from "core/firmware/firmwareRules"
+import { findUpdate, hasUpdateBattery, readImage } from "core/firmware/firmwareRules"
+import { LockError } from "core/transport/LockError"
 
 import { FirmwareUpdate } from "./FirmwareUpdate"
 
 const RESTART_TIMEOUT_MS = 60_000
 
+export type FirmwareAvailability = "available" | "current" | "unsupported"
 export type FirmwareRefusal = "battery_low" | "not_connected"
 
 /** Installs bundled firmware, on one lock at a time. */
@@ -21,10 +22,12 @@ export class FirmwareStore {
   current: FirmwareUpdate | null = null
 
   constructor(
-    private readonly services: Pick<AppServices, "lockTransport" | "firmwareFiles" | "keepAwake">,
+    private readonly services: Pick<
+      AppServices,
+      "lockTransport" | "firmwareFiles" | "keepAwake" | "crashReporter"
+    >,
     private readonly admin: AdminStore,
     private readonly pool: ConnectionPool,
-    private readonly sessions: SessionStore,
     private readonly activity: ActivityStore,
   ) {
     makeObservable(this, { current: observableRef, install: action, dismiss: action })
@@ -34,11 +37,18 @@ export class FirmwareStore {
     return findUpdate(this.services.firmwareFiles.images, lock.record)
   }
 
+  getAvailability(lock: LockModel): FirmwareAvailability {
+    if (!lock.record.features?.firmwareUpdate) {
+      return "unsupported"
+    }
+    return this.findUpdate(lock) ? "available" : "current"
+  }
+
   getRefusal(lock: LockModel): FirmwareRefusal | null {
     if (lock.connection !== "connected") {
       return "not_connected"
     }
-    return (lock.record.battery ?? 0) < MIN_UPDATE_BATTERY ? "battery_low" : null
+    return hasUpdateBattery(lock.record) ? null : "battery_low"
   }
 
   /** Never rejects: the outcome is in `current`. Check `getRefusal` first. */
@@ -54,6 +64,9 @@ export class FirmwareStore {
       await this.transfer(update)
       await this.confirm(update)
     } catch (error) {
+      if (!(error instanceof LockError)) {
+        this.services.crashReporter.capture(error)
+      }
       update.setPhase("incomplete", error)
     } finally {
       stopWatching()
@@ -86,19 +99,22 @@ export class FirmwareStore {
         this.activity.recordAction(lock, { ...event, result: "ok", logEntry })
       }
     } catch (error) {
-      this.activity.recordAction(lock, { ...event, result: "failed", logEntry: null })
+      const logEntry = error instanceof LockError ? (error.details.logEntry ?? null) : null
+      this.activity.recordAction(lock, { ...event, result: "failed", logEntry })
       throw error
     }
   }
 
-  /** Only the version that the lock reports after its restart decides the outcome. */
+  /** The version in the lock's next session decides the outcome, even after the timeout. */
   private async confirm(update: FirmwareUpdate): Promise<void> {
     const { lock, image } = update
     update.setPhase("restarting")
-    this.sessions.restart(lock)
+    when(
+      () => lock.link.state === "open",
+      () => update.setPhase(lock.record.firmware === image.version ? "succeeded" : "incomplete"),
+    )
     try {
-      await when(() => lock.link.state === "open", { timeout: RESTART_TIMEOUT_MS })
-      update.setPhase(lock.record.firmware === image.version ? "succeeded" : "incomplete")
+      await when(() => !update.isRunning, { timeout: RESTART_TIMEOUT_MS })
     } catch {
       update.setPhase("unconfirmed")
     }

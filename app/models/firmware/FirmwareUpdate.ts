@@ -3,9 +3,12 @@ import { action, computed, makeObservable, observable, observableRef } from "mob
 import type { LockModel } from "app/models/locks/LockModel"
 import type { FirmwareImage } from "core/firmware/FirmwareFiles"
 
+/** In the order in which an update passes through them. */
+export const RUNNING_PHASES = ["sending", "verifying", "restarting"] as const
+
 /** `unconfirmed`: the image was committed, and the lock has not been reached since. */
 export type FirmwarePhase =
-  "sending" | "verifying" | "restarting" | "succeeded" | "incomplete" | "unconfirmed"
+  (typeof RUNNING_PHASES)[number] | "succeeded" | "incomplete" | "unconfirmed"
 
 /** The progress and outcome of one attempt to install `image`. */
 export class FirmwareUpdate {
@@ -30,7 +33,7 @@ export class FirmwareUpdate {
   }
 
   get isRunning(): boolean {
-    return ["sending", "verifying", "restarting"].includes(this.phase)
+    return RUNNING_PHASES.some((phase) => phase === this.phase)
   }
 
   setSentByteCount(sentByteCount: number): void {
