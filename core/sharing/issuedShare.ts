@@ -30,8 +30,25 @@ export const issuedShareSchema = z.object({
 export type IssuedShare = z.infer<typeof issuedShareSchema>
 export type SharedLock = z.infer<typeof sharedLockSchema>
 
-export type SharedLockStatus =
-  "active" | "revocation_pending" | "revoked" | "expired" | "ended_by_pin_change" | "not_revocable" // It may still work, but this phone no longer has the issuing credential.
+/** In order of precedence: a whole share has the first status that any of its locks has. */
+const STATUSES = [
+  "revocation_pending",
+  "active",
+  "not_revocable", // The share may still work, but this phone no longer has the issuing credential.
+  "expired",
+  "ended_by_pin_change",
+  "revoked",
+] as const
+
+export type SharedLockStatus = (typeof STATUSES)[number]
+
+export function combineStatuses(statuses: readonly SharedLockStatus[]): SharedLockStatus {
+  return STATUSES.find((status) => statuses.includes(status)) ?? "revoked"
+}
+
+export function hasAccessEnded(status: SharedLockStatus): boolean {
+  return status === "revoked" || status === "expired" || status === "ended_by_pin_change"
+}
 
 /** `lock` is this phone's current record for `sharedLock.serial`, if it has one. */
 export function getSharedLockStatus(

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants"
 
 /** Null means that the share never expires. */
-export const SHARE_EXPIRY_DAY_OPTIONS = [null, 1, 7, 30] as const
+export const SHARE_EXPIRY_DAY_OPTIONS = [1, 7, 30, null] as const
 
 export type ShareExpiryDays = (typeof SHARE_EXPIRY_DAY_OPTIONS)[number]
 

@@ -1,24 +1,34 @@
 import { maxTime } from "date-fns/constants"
+import attempt from "lodash/attempt"
+import isError from "lodash/isError"
 import uniqBy from "lodash/uniqBy"
 import { z } from "zod"
+
+import { MAX_GROUP_NAME_LENGTH } from "core/groups/group"
+import { MAX_LOCK_NAME_LENGTH } from "core/locks/lock"
+import { parseName } from "core/validation/parseName"
 
 import { ShareError } from "./ShareError"
 
 export const SHARE_VERSION = 1
 export const MAX_SHARE_LOCK_COUNT = 25
 
+function createNameSchema(maxLength: number): z.ZodString {
+  return z.string().refine((name) => !isError(attempt(parseName, name, maxLength)))
+}
+
 const sharePayloadSchema = z.object({
   v: z.literal(SHARE_VERSION),
   serial: z.string().min(1),
   model: z.string(),
-  name: z.string().min(1),
+  name: createNameSchema(MAX_LOCK_NAME_LENGTH),
   level: z.literal("user"),
   credential: z.string().min(1),
   /** Milliseconds since the Unix epoch, or null if the share never expires. */
   expiresAt: z.int().min(0).max(maxTime).nullable(),
   sharer: z.string(),
   /** Present when a whole group is shared, so that the import can offer a group of this name. */
-  groupName: z.string().min(1).optional(),
+  groupName: createNameSchema(MAX_GROUP_NAME_LENGTH).optional(),
 })
 
 export type SharePayload = z.infer<typeof sharePayloadSchema>

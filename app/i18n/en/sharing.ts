@@ -1,1 +1,11 @@
-export const sharing = {} as const
+import { importShare } from "./sharing/importShare"
+import { issuedShares } from "./sharing/issuedShares"
+import { shareLocks } from "./sharing/shareLocks"
+
+export const sharing = {
+  moreNames: "{{names}} and {{count}} more",
+  noExpiry: "No expiry",
+  ...shareLocks,
+  import: importShare,
+  issued: issuedShares,
+} as const

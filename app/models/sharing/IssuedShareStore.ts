@@ -8,6 +8,7 @@ import type { LockModel } from "app/models/locks/LockModel"
 import type { LockStore } from "app/models/locks/LockStore"
 import type { TimeStore } from "app/models/system/TimeStore"
 import {
+  combineStatuses,
   getSharedLockStatus,
   type IssuedShare,
   issuedShareSchema,
@@ -18,6 +19,19 @@ import type { Database } from "core/storage/Database"
 import { getShareKey, isShareKey } from "core/storage/storageKeys"
 import { isLockError } from "core/transport/LockError"
 import type { LockTransport } from "core/transport/LockTransport"
+
+export interface SharedLockState {
+  serial: string
+  name: string
+  status: SharedLockStatus
+  /** Undefined if the lock has been removed from this phone. */
+  lock: LockModel | undefined
+}
+
+export interface ShareState {
+  status: SharedLockStatus
+  locks: SharedLockState[]
+}
 
 /** The shares that this phone has issued, and the delivery of their revocations. */
 export class IssuedShareStore {
@@ -47,6 +61,16 @@ export class IssuedShareStore {
   getStatus(share: IssuedShare, sharedLock: SharedLock): SharedLockStatus {
     const lock = this.locks.findBySerial(sharedLock.serial)
     return getSharedLockStatus(share, sharedLock, lock?.record, this.time.getWallTimeMs())
+  }
+
+  getState(share: IssuedShare): ShareState {
+    const locks = share.locks.map((sharedLock) => {
+      const { serial } = sharedLock
+      const lock = this.locks.findBySerial(serial)
+      const name = lock?.record.name ?? sharedLock.name
+      return { serial, name, lock, status: this.getStatus(share, sharedLock) }
+    })
+    return { status: combineStatuses(locks.map(({ status }) => status)), locks }
   }
 
   /** The shares whose entry for `lock` has `status`. */

@@ -57,7 +57,10 @@ export class ShareImportStore {
     return lock.accessProblem !== null || (lock.isShared && lastsAsLong)
   }
 
-  /** Adds the payloads' new locks to `groupId`, and replaces the credentials of those present. */
+  /**
+   * Replaces the credentials of the locks that are present, then adds the others to `groupId`.
+   * If it rejects, no lock was added.
+   */
   async importLocks(payloads: readonly SharePayload[], groupId: string | null): Promise<void> {
     this.assertNotExpired(payloads)
     const newLocks: NewLock[] = []
@@ -70,11 +73,12 @@ export class ShareImportStore {
         newLocks.push(this.createNewLock(payload, groupId))
       }
     }
-    await this.locks.add(newLocks)
+    this.locks.assertCanAdd(newLocks.map(({ record }) => record.serial))
     for (const { lock, payload } of presentLocks) {
       await this.credentials.replaceCredential(lock, this.createCredential(payload))
       this.sessions.restart(lock)
     }
+    await this.locks.add(newLocks)
   }
 
   private assertNotExpired(payloads: readonly SharePayload[]): void {

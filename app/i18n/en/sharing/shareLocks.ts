@@ -1,0 +1,66 @@
+export const shareLocks = {
+  form: {
+    title: { one: "Share lock", other: "Share locks" },
+    chooseLocks: "Choose locks",
+    selectedCount: "{{count}} of {{total}} ticked",
+    selectedOverLimit: "{{count}} ticked. A share holds {{limit}} at most.",
+    noSelection: "Tick at least one lock to share.",
+    tooManyTitle: "A share can hold {{limit}} locks at most",
+    tooManyMessage: {
+      one: "Untick 1 lock. You can put it in a second share next.",
+      other: "Untick {{count}} locks. You can put them in another share next.",
+    },
+    keepFirst: "Keep the first {{limit}}",
+    leftOut: { one: "1 lock is left out", other: "{{count}} locks are left out" },
+    exclusion: {
+      shared: "{{names}}: shared with you. Only a phone that has entered the PIN can share a lock.",
+      no_access: "{{names}}: this phone has no access. Enter the PIN first.",
+    },
+    nothingToShare: { one: "This lock can't be shared", other: "These locks can't be shared" },
+    noLocks: "No locks to share",
+    goBack: "Go back",
+    level: "Access",
+    userLevel: "User: can lock and unlock",
+    expiry: "Expires",
+    expiryDays: { one: "1 day", other: "{{count}} days" },
+    never: "Never",
+    sharer: "Your name",
+    sharerHint: "Shown in the share and in the activity of your locks.",
+    recipient: "Who it's for (optional)",
+    recipientHint: "Names them in the activity, and helps you find this share later.",
+    create: "Create share",
+  },
+  warning: {
+    untilExpiry: {
+      one: "Anyone with the message can open this lock until {{endTime}}.",
+      other: "Anyone with the message can open these locks until {{endTime}}.",
+    },
+    untilRevoked: {
+      one: "Anyone with the message can open this lock until the share is revoked.",
+      other: "Anyone with the message can open these locks until the share is revoked.",
+    },
+  },
+  ready: {
+    title: "Your share is ready",
+    titleFor: "Ready for {{recipient}}",
+    shareMessage: "Share message",
+    email: "Email",
+    qrCode: "QR code",
+    qrCodeTitle: "Scan with the other phone",
+    qrCodeMessage: "Use its camera. It needs Digital Lock Control installed.",
+    qrCodeLabel: "QR code of the share link",
+    qrCodeTooLarge: "This share is too big for a QR code. Use the message, or share fewer locks.",
+    failure: {
+      no_mail_app: "This phone has no mail app. Use “Share message” instead.",
+      share_sheet: "The share sheet didn't open. Try again, or use email.",
+    },
+    shareRemaining: { one: "Share the other lock", other: "Share the other {{count}} locks" },
+    shownOnce: "The link isn't kept, so pass it on before you leave this screen.",
+  },
+  message: {
+    subject: "{{sharer}} shared {{title}} with you",
+    introduction: "{{sharer}} shared {{title}} with you in Digital Lock Control. Open this link:",
+    instructions:
+      "If the link doesn't open, copy this whole message. In the app, tap “Add lock”, then “Paste a share link”.",
+  },
+} as const

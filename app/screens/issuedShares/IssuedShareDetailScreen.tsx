@@ -1,0 +1,78 @@
+import partition from "lodash/partition"
+import { observer } from "mobx-react-lite"
+import type { ReactElement } from "react"
+
+import { Card } from "app/components/base/Card"
+import { Header } from "app/components/base/Header"
+import { ListRow } from "app/components/base/ListRow"
+import { Screen } from "app/components/base/Screen"
+import { BluetoothBanner } from "app/components/locks/BluetoothBanner"
+import { translate } from "app/i18n/translate"
+import { useDateFormats } from "app/i18n/useDateFormats"
+import { useAppStores } from "app/models/AppContext"
+import type { RootScreenProps } from "app/navigators/routes"
+import { hasAccessEnded } from "core/sharing/issuedShare"
+
+import { NotRevocableBanner } from "./NotRevocableBanner"
+import { RemoveButton } from "./RemoveButton"
+import { RevokeButton } from "./RevokeButton"
+import { SharedLockSection } from "./SharedLockSection"
+import { ShareOverview } from "./ShareOverview"
+
+export const IssuedShareDetailScreen = observer(function IssuedShareDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<"IssuedShareDetail">): ReactElement {
+  const { issuedShares } = useAppStores()
+  const { formatDateTime } = useDateFormats()
+  const goBack = (): void => navigation.goBack()
+  const header = <Header title={translate("sharing.issued.detailTitle")} onBack={goBack} />
+
+  const share = issuedShares.findById(route.params.issuedShareId)
+  if (!share) {
+    // The share was just removed, and the screen is closing.
+    return <Screen header={header} />
+  }
+
+  const state = issuedShares.getState(share)
+  const [endedLocks, liveLocks] = partition(state.locks, ({ status }) => hasAccessEnded(status))
+  const isPending = state.status === "revocation_pending"
+  const footer =
+    state.status === "active" ? (
+      <RevokeButton share={share} />
+    ) : (
+      !isPending && (
+        <RemoveButton share={share} hasEnded={liveLocks.length === 0} onRemoved={goBack} />
+      )
+    )
+  return (
+    <Screen header={header} footer={footer}>
+      <ShareOverview share={share} state={state} />
+      {isPending && <BluetoothBanner />}
+      <NotRevocableBanner locks={state.locks} />
+      <SharedLockSection
+        title={translate(
+          share.isRevocationRequested
+            ? "sharing.issued.remainingLocks"
+            : "sharing.issued.liveLocks",
+        )}
+        locks={liveLocks}
+      />
+      <SharedLockSection title={translate("sharing.issued.endedLocks")} locks={endedLocks} />
+      <Card>
+        <ListRow
+          title={translate("sharing.issued.created")}
+          value={formatDateTime(share.createdAt)}
+        />
+        <ListRow
+          title={translate("sharing.issued.expiry")}
+          value={
+            share.expiresAt === null
+              ? translate("sharing.noExpiry")
+              : formatDateTime(share.expiresAt)
+          }
+        />
+      </Card>
+    </Screen>
+  )
+})
