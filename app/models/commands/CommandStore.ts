@@ -18,7 +18,8 @@ export interface FailedCommand extends CommandFailure {
 
 /** The lock and unlock buttons: what is in progress, and what failed. */
 export class CommandStore {
-  private readonly recentlyTappedIds = observable.set<string>()
+  /** A map, because MobX observes its keys separately: a tap renders only that lock's button. */
+  private readonly recentlyTappedIds = observable.map<string, true>()
   private readonly failuresByLockId = observable.map<string, FailedCommand>([], { deep: false })
 
   constructor(
@@ -71,7 +72,7 @@ export class CommandStore {
   private beginTap(lock: LockModel): void {
     this.haptics.trigger("selection")
     this.dismissFailure(lock)
-    this.recentlyTappedIds.add(lock.id)
+    this.recentlyTappedIds.set(lock.id, true)
     setTimeout(() => {
       runInAction(() => this.recentlyTappedIds.delete(lock.id))
     }, DOUBLE_TAP_WINDOW_MS)
