@@ -1,0 +1,44 @@
+import type { LockModel } from "app/models/locks/LockModel"
+import { FakeFirmwareFiles } from "dev/fakes/FakeFirmwareFiles"
+import type { PacketDirection } from "dev/simulator/radio/radioTypes"
+import type { SimulatedLock, SimulatedLockOptions } from "dev/simulator/SimulatedLock"
+
+import { launchStores, type RunningApp } from "./launchStores"
+import { TestSite } from "./TestSite"
+import { waitForResult } from "./time"
+
+export interface AdminSetup {
+  site: TestSite
+  lock: SimulatedLock
+  app: RunningApp
+  model: LockModel
+}
+
+/** Starts the stores on a new site, with one connected lock and its admin session. */
+export async function launchAsAdmin(
+  lockOptions: Partial<SimulatedLockOptions> = {},
+  firmwareFiles = new FakeFirmwareFiles(),
+): Promise<AdminSetup> {
+  const site = new TestSite()
+  const lock = site.addPairedLock({}, lockOptions)
+  const app = await launchStores({ ...site.phone, firmwareFiles })
+  const model = app.getModel(lock)
+  await app.waitUntilConnected(lock)
+  await waitForResult(app.admin.signIn(model, lock.pins.admin))
+  return { site, lock, app, model }
+}
+
+/** Counts the packets that arrive in `direction` while `task` runs. */
+export async function countPackets(
+  site: TestSite,
+  direction: PacketDirection,
+  task: () => Promise<unknown>,
+): Promise<number> {
+  let packetCount = 0
+  const unsubscribe = site.radio.subscribeToPackets((event) => {
+    packetCount += Number(event.direction === direction)
+  })
+  await task()
+  unsubscribe()
+  return packetCount
+}
