@@ -1,0 +1,34 @@
+import "./styles/page.css"
+import "./styles/phone.css"
+import "./styles/panel.css"
+
+import { createRoot } from "react-dom/client"
+import { TextInput } from "react-native"
+
+import { SCENARIO_NAMES } from "dev/fixtures/scenarios/scenarios"
+
+import { loadPreview } from "./loadPreview"
+import { PreviewPage } from "./PreviewPage"
+
+// BottomSheetTextInput calls this method on blur, and react-native-web lacks it.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => document.activeElement,
+})
+
+const rootElement = document.getElementById("root")
+if (!rootElement) {
+  throw new Error('index.html has no element with id "root"')
+}
+const root = createRoot(rootElement)
+const requestedName = new URLSearchParams(location.search).get("scenario") ?? "sample"
+const scenarioName = SCENARIO_NAMES.find((name) => name === requestedName)
+
+if (scenarioName) {
+  root.render(<PreviewPage preview={await loadPreview(scenarioName)} />)
+} else {
+  root.render(
+    <p role="alert">
+      There is no scenario “{requestedName}”. Use one of: {SCENARIO_NAMES.join(", ")}.
+    </p>,
+  )
+}
