@@ -45,3 +45,9 @@ export function filterByTime<Item extends { at: number }>(
 ): Item[] {
   return items.filter(({ at }) => at >= startAt && at <= endAt)
 }
+
+/** Moves one end of `range` to `day`, and the other end too if the range would be reversed. */
+export function setRangeDay(range: DayRange, field: keyof DayRange, day: string): DayRange {
+  const nextRange = { ...range, [field]: day }
+  return nextRange.firstDay <= nextRange.lastDay ? nextRange : { firstDay: day, lastDay: day }
+}

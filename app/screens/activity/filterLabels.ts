@@ -1,0 +1,34 @@
+import { parseISO } from "date-fns/parseISO"
+
+import { translate } from "app/i18n/translate"
+import type { DateFormats } from "app/i18n/useDateFormats"
+import type { AppStores } from "app/models/AppStores"
+import type { GroupStore } from "app/models/groups/GroupStore"
+import type { LockModel } from "app/models/locks/LockModel"
+import type { DateFilter } from "core/activity/dateFilter"
+
+/** Includes the group, because every van has a "Side door". */
+export function formatLockName({ record }: LockModel, groups: GroupStore): string {
+  const group = groups.findById(record.groupId)
+  return group ? `${group.name} · ${record.name}` : record.name
+}
+
+export function formatLockFilter(
+  lockId: string | null,
+  { locks, groups }: Pick<AppStores, "locks" | "groups">,
+): string {
+  return lockId === null
+    ? translate("activity.lockFilter.all")
+    : formatLockName(locks.getById(lockId), groups)
+}
+
+export function formatDateFilter(filter: DateFilter, { formatShortDate }: DateFormats): string {
+  if (typeof filter === "string") {
+    return translate(`activity.dateFilter.preset.${filter}`)
+  }
+  const first = formatShortDate(parseISO(filter.firstDay).getTime())
+  const last = formatShortDate(parseISO(filter.lastDay).getTime())
+  return filter.firstDay === filter.lastDay
+    ? first
+    : translate("activity.dateFilter.range", { first, last })
+}
