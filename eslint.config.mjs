@@ -39,6 +39,7 @@ const NATIVE_LIBRARIES = {
     "react-native-get-random-values",
     "react-native-haptic-feedback",
     "react-native-keychain",
+    "react-native-localize",
     "react-native-permissions",
     "react-native-share",
   ],
@@ -208,6 +209,6 @@ export default defineConfig(
     [...PRODUCTION_IMPORTS, ...NATIVE_CODE, SCREENS],
   ),
   restrictImports(["app/{models,services}/**"], [...PRODUCTION_IMPORTS, ...NATIVE_CODE, VIEWS]),
-  restrictImports(["app/services/native/**"], [...PRODUCTION_IMPORTS, VIEWS]),
+  restrictImports(["app/services/native/**"], [...PRODUCTION_IMPORTS, SCREENS]),
   restrictImports(["core/**"], [...PRODUCTION_IMPORTS, NATIVE_LIBRARIES, APP_AND_FRAMEWORKS]),
 )

@@ -23,7 +23,10 @@ export class TestSite {
   private lockCount = 0
 
   constructor() {
-    jest.useFakeTimers({ now: new Date(2027, 0, 15, 9, 0), doNotFake: ["nextTick"] })
+    jest.useFakeTimers({
+      now: new Date(2027, 0, 15, 9, 0),
+      doNotFake: ["nextTick", "queueMicrotask"],
+    })
     this.radio = new SimulatedRadio(systemClock)
     this.phone = this.addPhone("office")
   }
