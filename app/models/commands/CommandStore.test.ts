@@ -1,0 +1,105 @@
+import { launchStores } from "test/launchStores"
+import { TestSite } from "test/TestSite"
+import { advanceTime, waitForResult } from "test/time"
+
+let site, lock, app, model
+
+beforeEach(async () => {
+  site = new TestSite()
+  lock = site.addPairedLock()
+  app = await launchStores(site.phone)
+  await app.waitUntilConnected(lock)
+  model = app.getModel(lock)
+})
+
+async function leaveRange() {
+  site.radio.setInRange(lock.serial, false)
+  await advanceTime(100)
+}
+
+test("the state changes only when the lock has reported it", async () => {
+  const outcome = app.commands.send(model, "unlock")
+  await advanceTime(200)
+  expect(model.record.state).toBe("locked")
+
+  await waitForResult(outcome)
+  expect(model.record.state).toBe("unlocked")
+})
+
+test("the second tap of a double tap does not reverse a finished command", async () => {
+  await waitForResult(app.commands.send(model, "unlock"))
+
+  await waitForResult(app.commands.send(model, "lock"))
+
+  expect(lock.state).toBe("unlocked")
+})
+
+test("a command connects first if the lock returns within 10 seconds", async () => {
+  await leaveRange()
+  const outcome = app.commands.send(model, "unlock")
+  await advanceTime(7_000)
+
+  site.radio.setInRange(lock.serial, true)
+
+  expect(await waitForResult(outcome)).toEqual({ result: "ok" })
+})
+
+test("a command to an absent lock is logged as a timeout after 10 seconds", async () => {
+  await leaveRange()
+
+  void app.commands.send(model, "unlock")
+  await advanceTime(10_250)
+
+  expect(await app.activity.getEvents(model.id)).toMatchObject([{ result: "timeout" }])
+})
+
+test("an unanswered command is logged as a timeout after 5 seconds", async () => {
+  site.radio.setRequestDelay(lock.serial, 20_000)
+
+  void app.commands.send(model, "unlock")
+  await advanceTime(5_000)
+
+  expect(await app.activity.getEvents(model.id)).toMatchObject([{ result: "timeout" }])
+})
+
+test("going to the background cancels a command that is waiting for its connection", async () => {
+  await leaveRange()
+  const outcome = app.commands.send(model, "unlock")
+
+  site.phone.appState.setStatus("background")
+
+  expect(await waitForResult(outcome)).toEqual({ result: "cancelled" })
+})
+
+test("a command in flight finishes in the background", async () => {
+  const outcome = app.commands.send(model, "unlock")
+  await advanceTime(100)
+
+  site.phone.appState.setStatus("background")
+
+  expect(await waitForResult(outcome)).toEqual({ result: "ok" })
+})
+
+test("a command is disabled while Bluetooth is off", () => {
+  site.phone.gattClient.setBluetoothState("off")
+
+  expect(app.commands.canSend(model)).toBe(false)
+})
+
+test("a failure stays until it is dismissed", async () => {
+  lock.setJammed(true)
+  await waitForResult(app.commands.send(model, "unlock"))
+  await advanceTime(60_000)
+  expect(app.commands.getFailure(model)).toMatchObject({ reason: "jammed" })
+
+  app.commands.dismissFailure(model)
+  expect(app.commands.getFailure(model)).toBeUndefined()
+})
+
+test("a command leaves a breadcrumb with its result and no user data", async () => {
+  await waitForResult(app.commands.send(model, "unlock"))
+
+  expect(site.phone.crashReporter.breadcrumbs).toEqual([
+    { category: "command", action: "unlock", result: "ok" },
+  ])
+})

@@ -1,0 +1,112 @@
+import { FakeCredentialStorage } from "dev/fakes/FakeCredentialStorage"
+import { FakeKeyValueStorage } from "dev/fakes/FakeKeyValueStorage"
+import { seedLock, seedSettings } from "dev/fixtures/seedPhone"
+import type { SimulatedLock } from "dev/simulator/SimulatedLock"
+import { launchStores, type RunningApp } from "test/launchStores"
+import type { TestPhone, TestSite } from "test/TestSite"
+
+import type { AccessLedger } from "./AccessLedger"
+
+/** One phone across app kills, with a record of what its transport sent and received. */
+export class ModelPhone {
+  services: TestPhone
+  app: RunningApp
+  /** The states that each lock has reported to this phone, oldest first. */
+  readonly reportedStates = new Map<string, string[]>()
+  /** Locks that have reported since the last launch. The others show a stored state. */
+  readonly currentSerials = new Set<string>()
+  private storageAtKill: Partial<TestPhone> | null = null
+
+  constructor(
+    readonly label: string,
+    private readonly site: TestSite,
+    private readonly ledger: AccessLedger,
+  ) {
+    this.services = site.addPhone(label)
+    seedSettings(this.services, { appLock: false, userLabel: label, activityRetention: 2_000 })
+  }
+
+  get isKilled(): boolean {
+    return this.storageAtKill !== null
+  }
+
+  seedLock(lock: SimulatedLock, level: "user" | "admin"): void {
+    const { serial } = lock
+    const record = seedLock(this.services, lock, { name: serial, credentialLevel: level })
+    const { credential } = JSON.parse(this.services.credentialStorage.entries.get(record.id)).data
+    const fields = { serial, level, label: this.label }
+    this.ledger.recordPinCredential(this.services.lockTransport, credential, fields)
+    this.reportedStates.set(serial, [lock.state])
+  }
+
+  async launch(): Promise<void> {
+    if (this.storageAtKill) {
+      this.app.launcher.stop()
+      this.services.gattClient.setBluetoothState("off")
+      const { clock } = this.services
+      this.services = this.site.addPhone(this.label, { ...this.storageAtKill, clock })
+      this.storageAtKill = null
+    }
+    this.currentSerials.clear()
+    this.observeTransport()
+    this.app = await launchStores(this.services)
+  }
+
+  /** Nothing that the app stores from now on reaches the next launch. */
+  kill(): void {
+    this.storageAtKill ??= {
+      keyValueStorage: new FakeKeyValueStorage(this.services.keyValueStorage.getSnapshot()),
+      credentialStorage: new FakeCredentialStorage(this.services.credentialStorage.getSnapshot()),
+    }
+  }
+
+  /** Kills the app between its next write and whatever follows that write. */
+  killAfterNextWrite(storageName: "keyValueStorage" | "credentialStorage"): void {
+    const { services } = this
+    services[storageName].subscribeToAccess(({ operation }) => {
+      if (operation !== "read" && services === this.services) {
+        this.kill()
+      }
+    })
+  }
+
+  private observeTransport(): void {
+    const transport = this.services.lockTransport
+    const connect = transport.connect.bind(transport)
+    const writePin = transport.writePin.bind(transport)
+    const command = transport.command.bind(transport)
+    const credentialsByBleId = new Map<string, string>()
+
+    transport.subscribeToStatus(({ bleId, status }) => this.recordState(bleId, status.state))
+    transport.connect = async (bleId, options) => {
+      const session = await connect(bleId, options)
+      credentialsByBleId.set(bleId, options.credential)
+      this.recordState(bleId, session.status.state)
+      return session
+    }
+    transport.writePin = async (bleId, options) => {
+      const result = await writePin(bleId, options)
+      const fields = { serial: options.serial, level: result.level, label: this.label }
+      this.ledger.recordPinCredential(transport, result.credential, fields)
+      credentialsByBleId.set(bleId, result.credential)
+      this.recordState(bleId, result.session.status.state)
+      return result
+    }
+    transport.command = (bleId, action) => {
+      const request = this.ledger.recordRequest(credentialsByBleId.get(bleId), action)
+      return command(bleId, action).catch((error) => {
+        // Only a lost connection leaves the command free to start after the app has given up.
+        if (error.code !== "connection_lost") {
+          request.deadlineAt = Math.min(request.deadlineAt, Date.now())
+        }
+        throw error
+      })
+    }
+  }
+
+  private recordState(bleId: string, state: string): void {
+    const serial = bleId.split(":")[1]
+    this.reportedStates.set(serial, [...(this.reportedStates.get(serial) ?? []), state])
+    this.currentSerials.add(serial)
+  }
+}

@@ -1,0 +1,74 @@
+/** What goes wrong. Each step picks its variant from `value`, an arbitrary natural number. */
+
+import { millisecondsInDay } from "date-fns/constants"
+
+import type { Model } from "./Model"
+import { pickOption, type StepContext } from "./userSteps"
+
+const DELAYS_MS = [0, 700, 2_900, 4_000, 6_000]
+const STORAGE_NAMES = ["keyValueStorage", "credentialStorage"] as const
+
+export const FAULT_STEPS: Record<string, (context: StepContext) => void> = {
+  dropConnection({ model, lock, value }) {
+    const direction = pickOption(["to_lock", "to_phone"] as const, value)
+    model.site.radio.dropAfterPackets(lock.serial, direction, Math.floor(value / 2) % 6)
+  },
+  delayRequests({ model, lock, value }) {
+    model.site.radio.setRequestDelay(lock.serial, pickOption(DELAYS_MS, value))
+  },
+  delayResponses({ model, lock, value }) {
+    model.site.radio.setResponseDelay(lock.serial, pickOption(DELAYS_MS, value))
+  },
+  toggleRange({ model: { site }, lock }) {
+    site.radio.setInRange(lock.serial, !site.radio.isInRange(lock.serial))
+  },
+  toggleJam({ lock }) {
+    lock.setJammed(!lock.isJammed)
+  },
+  togglePower({ model, lock }) {
+    model.ledger.serialsWithUntrustedClock.add(lock.serial)
+    if (lock.hasPower) lock.losePower()
+    else lock.restorePower()
+  },
+  changeClock({ model, phone, value }) {
+    phone.services.clock.wallTimeOffsetMs = pickOption([-2, 0, 2], value) * millisecondsInDay
+    // A lock takes its time from any phone that has a PIN, and never from a share.
+    for (const { serial } of model.locks) {
+      if (model.ledger.findAccess(serial, ({ label }) => label === phone.label).length > 0) {
+        model.ledger.serialsWithUntrustedClock.add(serial)
+      }
+    }
+  },
+  toggleBackground({ phone: { services } }) {
+    const isActive = services.appState.getStatus() === "active"
+    services.appState.setStatus(isActive ? "background" : "active")
+  },
+  toggleBluetooth({ phone: { services } }) {
+    const { gattClient } = services
+    gattClient.setBluetoothState(gattClient.bluetoothState === "on" ? "off" : "on")
+  },
+  failWrite({ phone, value }) {
+    phone.services[pickOption(STORAGE_NAMES, value)].faults.failNext("write")
+  },
+  killApp({ phone }) {
+    phone.kill()
+  },
+  killAppAfterWrite({ phone, value }) {
+    phone.killAfterNextWrite(pickOption(STORAGE_NAMES, value))
+  },
+}
+
+export function clearFaults({ site: { radio }, locks, phones }: Model): void {
+  for (const lock of locks) {
+    radio.setInRange(lock.serial, true)
+    radio.setRequestDelay(lock.serial, 0)
+    radio.setResponseDelay(lock.serial, 0)
+    radio.dropAfterPackets(lock.serial, "to_lock", Infinity)
+    if (!lock.hasPower) lock.restorePower()
+  }
+  for (const { services } of phones) {
+    services.appState.setStatus("active")
+    services.gattClient.setBluetoothState("on")
+    STORAGE_NAMES.forEach((name) => services[name].faults.clear())
+  }
+}
