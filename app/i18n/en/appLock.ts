@@ -4,6 +4,7 @@ export const appLock = {
   title: "Lock Control",
   message: "Use your face, fingerprint or passcode to get to your locks.",
   open: "Open app",
+  stalled: "If your phone doesn't ask, close Lock Control and open it again.",
   failure: {
     cancelled: {
       title: "The app is still locked",

@@ -25,6 +25,7 @@ export class AppLockStore {
   private isNoticeDismissed = false
   /** Only the result of the prompt with this id is used. */
   private currentPromptId = 0
+  private readonly pendingPromptIds = observable.set<number>()
 
   constructor(
     private readonly authentication: DeviceAuthentication,
@@ -54,6 +55,11 @@ export class AppLockStore {
   /** The app opened without the authentication that it would otherwise have required. */
   get hasUnavailableNotice(): boolean {
     return this.isRequested && !this.isAvailable && !this.isNoticeDismissed
+  }
+
+  /** On Android, a prompt that never settles blocks all later prompts until the app restarts. */
+  get isPromptStalled(): boolean {
+    return this.pendingPromptIds.size > 1
   }
 
   private get isRequested(): boolean {
@@ -133,8 +139,12 @@ export class AppLockStore {
   private async showPrompt(title: string): Promise<AuthenticationResult | null> {
     this.currentPromptId += 1
     const promptId = this.currentPromptId
-    runInAction(() => (this.isPrompting = true))
+    runInAction(() => {
+      this.isPrompting = true
+      this.pendingPromptIds.add(promptId)
+    })
     const result = await this.authentication.authenticate(title)
+    runInAction(() => this.pendingPromptIds.delete(promptId))
     if (promptId !== this.currentPromptId) {
       return null
     }

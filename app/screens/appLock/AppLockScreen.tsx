@@ -29,6 +29,7 @@ export const AppLockScreen = observer(function AppLockScreen(): ReactElement {
         title={translate("appLock.title")}
         message={failure ? undefined : translate("appLock.message")}
       />
+      {appLock.isPromptStalled && <Banner tone="neutral" message={translate("appLock.stalled")} />}
       {failure && (
         <Banner
           tone={failure === "cancelled" ? "unlocked" : "error"}

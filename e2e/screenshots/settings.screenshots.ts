@@ -1,0 +1,40 @@
+import { expect, test } from "../support/fixtures"
+
+test("settings and licences", async ({ preview, capture }) => {
+  const { app } = preview
+  await preview.open()
+  await app.getByRole("tab", { name: "Settings" }).click()
+  await capture("settings-no-authentication")
+
+  await app.getByRole("button", { name: "Licences" }).click()
+  await capture("settings-licenses")
+
+  await app.getByRole("button", { name: /^mobx,/ }).click()
+  await capture("settings-license-text")
+})
+
+test("a failed write and a long label", async ({ preview, capture }) => {
+  const { app } = preview
+  await preview.open("long-names")
+  await app.getByRole("tab", { name: "Settings" }).click()
+  await preview.setPhone({ "Device authentication": true, Storage: "Writes fail" })
+  await preview.pressPanelButton("Away for 2 minutes")
+  await app.getByRole("button", { name: "Increase Low battery warning" }).click()
+  await expect(app.getByText(/^Couldn't save/)).toBeVisible()
+  await capture("settings-write-failed")
+
+  await app.getByRole("button", { name: /^Your name/ }).click()
+  await capture("settings-label")
+})
+
+test("lowering the retention of a large fleet", async ({ preview, capture }) => {
+  const { app } = preview
+  await preview.open("large")
+  await app.getByRole("tab", { name: "Settings" }).click()
+  await app.getByRole("button", { name: /^Activity history/ }).click()
+  await capture("settings-retention")
+
+  await app.getByRole("radio", { name: "100 events" }).click()
+  await expect(app.getByText(/older events\?$/)).toBeVisible({ timeout: 60_000 })
+  await capture("settings-retention-confirmation")
+})
