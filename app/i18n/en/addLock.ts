@@ -4,9 +4,9 @@ export const addLock = {
   pasteShare: "Paste a share link",
   bluetooth: {
     permission_needed: {
-      title: "Allow Bluetooth to find your lock",
+      title: "Allow Bluetooth",
       message:
-        "Lock Control uses Bluetooth only to find and control your locks. Your phone will ask you next.",
+        "It's used only to find and control your locks. Your phone asks for permission next.",
     },
     permission_denied: {
       title: "Bluetooth permission denied",
@@ -33,20 +33,20 @@ export const addLock = {
       battery: "Check its battery",
       batteryHint: "A lock with a flat battery can't be found.",
       model: "Check its label",
-      modelHint: "The number on a supported lock starts with DLC.",
+      modelHint: "Supported locks start with DLC.",
     },
     search: "Search by number",
     noMatch: "No nearby lock has that number.",
     nearby: "Nearby",
     added: "Already added",
-    addedAs: "Already added as {{name}}",
+    addedAs: "Added as {{name}}",
     signal: { strong: "Strong signal", good: "Good signal", weak: "Weak signal" },
   },
   pin: {
     label: "PIN",
-    hint: "The lock's user PIN or admin PIN, 4 to 8 digits.",
+    hint: "The user or admin PIN, 4 to 8 digits.",
     rejected: "PIN rejected. Check it and try again.",
-    throttled: "Too many wrong PINs. The lock couldn't check this one.",
+    throttled: "Too many wrong PINs. This one wasn't checked.",
     waitTitle: "Try again in {{countdown}}",
     waitMessage: "The lock pauses after three wrong PINs. The correct user PIN may work sooner.",
     checking: "Checking PIN…",

@@ -17,7 +17,7 @@ import { ScanPulse } from "./ScanPulse"
 
 const MIN_SEARCHABLE_COUNT = 8
 const ADVICE = [
-  { name: "distance", icon: "cell-signal-medium" },
+  { name: "distance", icon: "bluetooth" },
   { name: "battery", icon: "battery-warning" },
   { name: "model", icon: "lock-key" },
 ] as const

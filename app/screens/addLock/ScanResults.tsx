@@ -26,6 +26,8 @@ export const ScanResults = observer(function ScanResults(): ReactElement {
 
   return (
     <SectionList
+      // The advice has no control, so a keyboard can scroll it only through the list itself.
+      tabIndex={0}
       sections={sections}
       keyExtractor={(serial) => serial}
       keyboardShouldPersistTaps="handled"

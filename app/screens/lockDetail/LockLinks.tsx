@@ -1,3 +1,4 @@
+import compact from "lodash/compact"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
@@ -14,6 +15,10 @@ export const LockLinks = observer(function LockLinks({ lock }: { lock: LockModel
   const lockId = lock.id
   const hasPinAccess = !lock.isShared && !lock.accessProblem
   const update = firmware.findUpdate(lock)
+  const updateHint = update && translate("lockDetail.links.update", { version: update.version })
+  const pinHint = adminSessions.hasSession(lock)
+    ? undefined
+    : translate("lockDetail.links.pinNeeded")
   return (
     <Card>
       <ListRow
@@ -32,10 +37,8 @@ export const LockLinks = observer(function LockLinks({ lock }: { lock: LockModel
         <ListRow
           icon="shield-check"
           title={translate("lockDetail.links.admin")}
-          subtitle={update && translate("lockDetail.links.update", { version: update.version })}
-          value={
-            adminSessions.hasSession(lock) ? undefined : translate("lockDetail.links.pinNeeded")
-          }
+          value={updateHint ? undefined : pinHint}
+          subtitle={updateHint && compact([pinHint, updateHint]).join(" · ")}
           isDisabled={!bluetooth.isReady}
           onPress={() => navigation.navigate("Admin", { lockId })}
         />

@@ -20,7 +20,10 @@ function formatCachedState(lock: LockModel): string {
   }
   return translate(
     lock.accessProblem ? "lockDetail.caption.cachedState" : "lockDetail.caption.cached",
-    { state: translate(`status.state.${state}`), age: formatAge(lock.minutesSinceSeen) },
+    {
+      state: translate(`status.state.${state}`),
+      age: formatAge(lock.minutesSinceSeen).toLowerCase(),
+    },
   )
 }
 
