@@ -5,7 +5,7 @@ export const locks = {
   search: "Search locks",
   empty: {
     title: "No locks yet",
-    message: "Stand next to your lock and have its PIN ready.",
+    message: "Stand by your lock and have its PIN ready.",
     paste: "Paste a share link",
   },
   unreadable: {
@@ -46,7 +46,7 @@ export const locks = {
   },
   row: {
     command: { lock: "Lock {{name}}", unlock: "Unlock {{name}}" },
-    lastSeen: "Last seen: {{age}}",
+    battery: "{{percent}}% battery",
     enterPin: "Enter PIN",
     enterPinFor: "Enter PIN for {{name}}",
     move: "Move",

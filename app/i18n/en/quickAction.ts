@@ -3,7 +3,7 @@ export const quickAction = {
   selection: { lock: "Lock selected", unlock: "Unlock selected" },
   confirm: {
     title: "Unlock {{count}} locks?",
-    message: "Every one in range will open, including those you can't see from here.",
+    message: "Each lock in range will open, including any that you can't see from here.",
     button: "Unlock {{count}} locks",
   },
   progress: "{{finishedCount}} of {{lockCount}} done",

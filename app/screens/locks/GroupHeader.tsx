@@ -41,13 +41,13 @@ export const GroupHeader = observer(function GroupHeader({
   const name = groups.findById(groupId)?.name ?? translate("status.ungrouped")
   const locks = groups.getLocksWithSubgroups(groupId)
   const summary = summarizeGroup(locks)
-  const count =
+  const formatCount = (total: string): string =>
     lockCount === locks.length
-      ? String(lockCount)
-      : translate("locks.results.count", { matchCount: lockCount, total: locks.length })
+      ? total
+      : translate("locks.results.count", { matchCount: lockCount, total })
   const label = [
     name,
-    translate("status.lockCount", { count: locks.length }),
+    formatCount(translate("status.lockCount", { count: locks.length })),
     ...summary.map(formatSummaryPart),
   ].join(", ")
 
@@ -63,7 +63,7 @@ export const GroupHeader = observer(function GroupHeader({
   return (
     <Row gap="none" style={{ paddingLeft: spacing.xs + (depth - 1) * spacing.lg }}>
       <GestureDetector gesture={longPress} touchAction="pan-y">
-        <View collapsable={false} style={styles.fill}>
+        <View collapsable={false} style={styles.content}>
           <Touchable
             aria-label={label}
             aria-expanded={!isCollapsed}
@@ -71,25 +71,23 @@ export const GroupHeader = observer(function GroupHeader({
             style={styles.toggle}
           >
             <Icon name={isCollapsed ? "caret-right" : "caret-down"} size={16} />
-            <Row isFlexible>
-              <Text preset="bodyStrong" numberOfLines={2}>
-                {name}
-              </Text>
-              <Badge label={count} />
-            </Row>
-            <Stack align="flex-end" style={styles.summary}>
-              {summary.map((part) => (
-                <Text
-                  key={part.type}
-                  preset="caption"
-                  align="right"
-                  color={part.type === "unlocked" ? "unlocked" : "textSecondary"}
-                >
-                  {formatSummaryPart(part)}
-                </Text>
-              ))}
-            </Stack>
+            <Text preset="bodyStrong" numberOfLines={2}>
+              {name}
+            </Text>
+            <Badge label={formatCount(String(locks.length))} />
           </Touchable>
+          <Stack aria-hidden align="flex-end" style={styles.summary}>
+            {summary.map((part) => (
+              <Text
+                key={part.type}
+                preset="caption"
+                align="right"
+                color={part.type === "unlocked" ? "unlocked" : "textSecondary"}
+              >
+                {formatSummaryPart(part)}
+              </Text>
+            ))}
+          </Stack>
         </View>
       </GestureDetector>
       {list.selection.isActive ? (
@@ -106,7 +104,13 @@ export const GroupHeader = observer(function GroupHeader({
 })
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  toggle: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  summary: { maxWidth: "50%" },
+  content: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  toggle: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  summary: { maxWidth: "45%" },
 })

@@ -85,7 +85,7 @@ export const QuickActionRow = observer(function QuickActionRow({
     valueColor: color === "error" ? "error" : "textSecondary",
   }
   return (
-    <View accessible role="group" aria-label={getRowLabel(content)}>
+    <View accessible tabIndex={0} role="group" aria-label={getRowLabel(content)}>
       <RowContent
         {...content}
         leading={

@@ -42,7 +42,7 @@ export const LockListItem = observer(function LockListItem({
         onMove={() => onMove([lock])}
         onOpenActivity={() => navigation.navigate("LockActivity", { lockId })}
       >
-        <LockRow list={list} lock={lock} />
+        {(isSwiped) => <LockRow list={list} lock={lock} isDisabled={isSwiped} />}
       </SwipeActions>
       {hasFailure && commands.getFailure(lock) && (
         <Stack padding="sm">

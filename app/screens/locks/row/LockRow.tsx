@@ -8,8 +8,11 @@ import { SelectionMark } from "app/components/base/SelectionMark"
 import { Stack } from "app/components/base/Stack"
 import { Text } from "app/components/base/Text"
 import { Touchable } from "app/components/base/Touchable"
+import { BatteryLevel } from "app/components/locks/BatteryLevel"
+import { ConnectionDot } from "app/components/locks/ConnectionDot"
 import { LockTile } from "app/components/locks/LockTile"
 import { translate } from "app/i18n/translate"
+import { useAppStores } from "app/models/AppContext"
 import type { LockListStore } from "app/models/lockList/LockListStore"
 import type { LockModel } from "app/models/locks/LockModel"
 import { useRootNavigation } from "app/navigators/routes"
@@ -17,8 +20,7 @@ import { sizes, spacing } from "app/theme/spacing"
 import { createThemedStyles } from "app/theme/theme"
 
 import { LockRowButton } from "./LockRowButton"
-import { LockStatusLine } from "./LockStatusLine"
-import { getLockLabel } from "./lockText"
+import { getLockLabel, getStatusText } from "./lockText"
 
 /** Above this text size, the button goes below the text. */
 const MAX_INLINE_FONT_SCALE = 1.3
@@ -26,12 +28,20 @@ const MAX_INLINE_FONT_SCALE = 1.3
 interface LockRowProps {
   list: LockListStore
   lock: LockModel
+  isDisabled: boolean
 }
 
-export const LockRow = observer(function LockRow({ list, lock }: LockRowProps): ReactElement {
+export const LockRow = observer(function LockRow({
+  list,
+  lock,
+  isDisabled,
+}: LockRowProps): ReactElement {
   const styles = useStyles()
   const navigation = useRootNavigation()
   const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE
+  const { commands } = useAppStores()
+  const { name, battery } = lock.record
+  const statusText = getStatusText(lock, commands.getPendingCommand(lock))
   const { selection } = list
   const isSelected = selection.includesAll([lock])
 
@@ -47,24 +57,39 @@ export const LockRow = observer(function LockRow({ list, lock }: LockRowProps): 
     <View style={[styles.row, isInline && styles.inline]}>
       <Touchable
         role={selection.isActive ? "checkbox" : "button"}
-        aria-label={getLockLabel(lock)}
+        aria-label={getLockLabel(lock, statusText)}
         aria-checked={selection.isActive ? isSelected : undefined}
+        disabled={isDisabled}
         onPress={handlePress}
         style={styles.content}
       >
         <LockTile lock={lock} />
         <Stack isFlexible>
-          <Row canWrap gap="none" style={styles.titleLine}>
-            <Text preset="bodyStrong">{lock.record.name}</Text>
+          <View style={styles.line}>
+            <Text preset="bodyStrong" style={styles.lineItem}>
+              {name}
+            </Text>
             {lock.isLowBattery && <Badge tone="error" label={translate("status.lowBattery")} />}
-          </Row>
-          <LockStatusLine lock={lock} />
+          </View>
+          <View style={styles.line}>
+            <Row gap="xs" style={styles.lineItem}>
+              <ConnectionDot connection={lock.connection} />
+              <Text
+                preset="caption"
+                color={lock.accessProblem ? "error" : "textSecondary"}
+                isTabular={lock.relockInSeconds !== null}
+              >
+                {statusText}
+              </Text>
+            </Row>
+            {battery !== null && <BatteryLevel percent={battery} isLow={lock.isLowBattery} />}
+          </View>
         </Stack>
         {selection.isActive && <SelectionMark role="checkbox" isSelected={isSelected} />}
       </Touchable>
       {!selection.isActive && (
         <View style={isInline ? styles.inlineButton : styles.stackedButton}>
-          <LockRowButton list={list} lock={lock} />
+          <LockRowButton list={list} lock={lock} isDisabled={isDisabled} />
         </View>
       )}
     </View>
@@ -85,7 +110,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     // Small enough that a status line can wrap without changing the row's height.
     paddingVertical: 6,
   },
-  titleLine: { columnGap: spacing.sm },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  lineItem: { maxWidth: "100%" },
   inlineButton: { paddingRight: spacing.md },
   stackedButton: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 }))

@@ -14,11 +14,13 @@ import { getStateText } from "./lockText"
 interface LockRowButtonProps {
   list: LockListStore
   lock: LockModel
+  isDisabled: boolean
 }
 
 export const LockRowButton = observer(function LockRowButton({
   list,
   lock,
+  isDisabled,
 }: LockRowButtonProps): ReactElement {
   const { bluetooth, commands } = useAppStores()
   const navigation = useRootNavigation()
@@ -38,6 +40,7 @@ export const LockRowButton = observer(function LockRowButton({
         isCompact
         label={translate("locks.row.enterPin")}
         accessibilityLabel={translate("locks.row.enterPinFor", { name })}
+        isDisabled={isDisabled}
         onPress={() => navigation.navigate("RestoreAccess", { lockId: lock.id })}
       />
     )
@@ -49,7 +52,7 @@ export const LockRowButton = observer(function LockRowButton({
       isCompact
       label={translate(`status.command.${command}`)}
       accessibilityLabel={translate(`locks.row.command.${command}`, { name })}
-      isDisabled={!bluetooth.isReady}
+      isDisabled={isDisabled || !bluetooth.isReady}
       isLoading={bluetooth.isReady && !commands.canSend(lock)}
       onPress={() => void sendCommand()}
     />

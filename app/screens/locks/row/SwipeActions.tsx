@@ -18,7 +18,8 @@ interface SwipeActionsProps {
   isEnabled: boolean
   onMove: () => void
   onOpenActivity: () => void
-  children: ReactNode
+  /** The row must ignore presses while `isSwiped`, so that a swipe never ends as a tap. */
+  children: (isSwiped: boolean) => ReactNode
 }
 
 /** Reveals Move and Activity behind a row. The swipe itself triggers no action. */
@@ -73,7 +74,7 @@ export function SwipeActions({
         </View>
       )}
     >
-      {children}
+      {children(isSwiped)}
     </Swipeable>
   )
 }

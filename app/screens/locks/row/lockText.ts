@@ -1,8 +1,9 @@
 import compact from "lodash/compact"
 
-import { formatAge } from "app/i18n/formatDuration"
+import { formatAge, formatCountdown } from "app/i18n/formatDuration"
 import { translate } from "app/i18n/translate"
 import type { LockModel } from "app/models/locks/LockModel"
+import type { LockCommand } from "core/transport/lockTypes"
 
 /** An access problem replaces the state, which the lock no longer reports to this phone. */
 export function getStateText(lock: LockModel): string {
@@ -11,21 +12,27 @@ export function getStateText(lock: LockModel): string {
     : translate(`status.state.${lock.record.state}`)
 }
 
-/** Null if the values are live, or if there are none. */
-export function getAgeText(lock: LockModel): string | null {
+/** The command in progress, or else the state with its countdown or, if it is cached, its age. */
+export function getStatusText(lock: LockModel, pendingCommand: LockCommand | undefined): string {
+  if (pendingCommand) {
+    return translate(`status.pendingCommand.${pendingCommand}`)
+  }
   const isCached = lock.connection !== "connected" && lock.minutesSinceSeen !== null
-  return isCached ? formatAge(lock.minutesSinceSeen) : null
+  return compact([
+    getStateText(lock),
+    lock.relockInSeconds !== null && formatCountdown(lock.relockInSeconds),
+    isCached && !lock.accessProblem && formatAge(lock.minutesSinceSeen),
+  ]).join(" · ")
 }
 
-export function getLockLabel(lock: LockModel): string {
+/** Starts with the row's visible text, in order, so that voice control can match it. */
+export function getLockLabel(lock: LockModel, statusText: string): string {
   const { name, battery } = lock.record
-  const age = getAgeText(lock)
   return compact([
     name,
-    getStateText(lock),
-    translate(`status.connection.${lock.connection}`),
-    age !== null && translate("locks.row.lastSeen", { age }),
-    battery !== null && translate("status.battery", { percent: battery }),
     lock.isLowBattery && translate("status.lowBattery"),
+    statusText,
+    battery !== null && translate("locks.row.battery", { percent: battery }),
+    translate(`status.connection.${lock.connection}`),
   ]).join(", ")
 }
