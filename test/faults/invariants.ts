@@ -3,11 +3,12 @@ import difference from "lodash/difference"
 import type { Model } from "./Model"
 import type { ModelPhone } from "./ModelPhone"
 
-/** The app shows the state that the lock last reported, or after a restart an earlier one. */
+/** The app shows no state, the one last reported or, after a restart, an earlier report. */
 function checkShownStates({ app, reportedStates, currentSerials }: ModelPhone): void {
   for (const { record } of app.locks.all) {
-    const states = ["unknown", ...(reportedStates.get(record.serial) ?? [])]
-    expect(currentSerials.has(record.serial) ? states.slice(-1) : states).toContain(record.state)
+    const states = reportedStates.get(record.serial) ?? []
+    const allowedStates = currentSerials.has(record.serial) ? states.slice(-1) : states
+    expect(["unknown", ...allowedStates]).toContain(record.state)
   }
 }
 
