@@ -8,6 +8,18 @@ export function formatCountdown(totalSeconds: number): string {
   return `${Math.floor(totalSeconds / secondsInMinute)}:${seconds}`
 }
 
+/** Formats 90 as "1 min 30 s" and 120 as "2 min". */
+export function formatSeconds(totalSeconds: number): string {
+  const minutes = Math.floor(totalSeconds / secondsInMinute)
+  const seconds = totalSeconds % secondsInMinute
+  return [
+    minutes > 0 && translate("status.duration.minutes", { minutes }),
+    seconds > 0 && translate("status.duration.seconds", { seconds }),
+  ]
+    .filter(Boolean)
+    .join(" ")
+}
+
 /** Formats the age of a cached value. Null means that there has never been one. */
 export function formatAge(minutes: number | null): string {
   if (minutes === null) {

@@ -35,6 +35,7 @@ export const status = {
   moveToGroup: "Move to group",
   movedTo: "Moved to {{name}}",
   lockCount: { one: "1 lock", other: "{{count}} locks" },
+  duration: { minutes: "{{minutes}} min", seconds: "{{seconds}} s" },
   age: {
     never: "Never",
     now: "Now",
