@@ -35,7 +35,7 @@ export class PreviewPage {
   /** The app, without the panel and the simulated system dialogs. */
   readonly app: Locator
   readonly systemDialog: Locator
-  private readonly panel: Locator
+  readonly panel: Locator
 
   constructor(private readonly page: Page) {
     this.app = page.getByRole("main")
@@ -112,7 +112,7 @@ export class PreviewPage {
     if (await toggle.isVisible()) await toggle.click()
   }
 
-  private async waitForLaunch() {
+  async waitForLaunch() {
     await this.app
       .getByText(/\S/)
       .first()

@@ -19,7 +19,7 @@ export function fillField(preview: PreviewPage, name: string, text: string) {
 
 /** Starts on the lock list. */
 export async function openAdminPrompt(preview: PreviewPage, lockName: string) {
-  await pressButton(preview, new RegExp(`^${lockName}.*,`))
+  await pressButton(preview, new RegExp(`^${lockName}.*, (Locked|Unlocked)`))
   await pressButton(preview, /^Admin/)
 }
 

@@ -23,8 +23,8 @@ export function Switch({ label, isOn, onChange }: SwitchProps): ReactElement {
 interface SelectProps<Value> {
   label: string
   value: Value
-  options: { value: Value; label: string }[]
-  onChange: (value: Value) => void
+  options: { value: NoInfer<Value>; label: string }[]
+  onChange: (value: NoInfer<Value>) => void
 }
 
 export function Select<Value>({

@@ -3,12 +3,12 @@ import type { SharedFile } from "dev/fakes/FakeFileExport"
 import type { PreviewPhone } from "dev/preview/PreviewPhone"
 
 import { DatePicker } from "./DatePicker"
-import { firmwareFiles } from "./firmwareFiles"
 import {
   createBluetoothPermission,
   createDeviceAuthentication,
   createShareSheet,
 } from "./dialogServices"
+import { firmwareFiles } from "./firmwareFiles"
 
 /** The phone's fakes, with a visible stand-in for each service that has a system interface. */
 export function createPreviewServices(phone: PreviewPhone): AppServices {

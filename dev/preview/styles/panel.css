@@ -107,8 +107,13 @@
 .actions {
   display: flex;
   flex-wrap: wrap;
-  gap: 6px;
+  gap: 4px;
   padding: 8px 0;
+}
+
+.panel .actions button {
+  flex: auto;
+  padding-inline: 4px;
 }
 
 .shared-message {
