@@ -17,6 +17,8 @@ interface ChipProps {
   isSelected?: boolean
   /** Marks a chip that opens a picker. */
   hasCaret?: boolean
+  /** Truncates a longer label. */
+  maxLabelWidth?: number
   accessibilityLabel?: string
 }
 
@@ -24,6 +26,7 @@ export function Chip({
   label,
   onPress,
   hasCaret,
+  maxLabelWidth,
   role = hasCaret ? "button" : "checkbox",
   icon,
   isSelected = false,
@@ -43,7 +46,7 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
-        <Text preset="label" color={color}>
+        <Text preset="label" color={color} numberOfLines={1} style={{ maxWidth: maxLabelWidth }}>
           {label}
         </Text>
         {hasCaret && <Icon name="caret-down" size={14} color={color} />}
