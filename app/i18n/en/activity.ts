@@ -6,7 +6,7 @@ export const activity = {
   loading: "Loading activity",
   approximate: "Approximate time",
   approximateTime: "~{{time}}",
-  gap: "Some earlier activity is missing. {{name}} ran out of room before this phone could read it.",
+  gap: "Some earlier activity is missing. The lock's log filled up before this phone could read it.",
   namedPinChanged: "{{pinName}} changed",
   event: {
     lock: { ok: "Locked", failed: "Lock failed", timeout: "Lock timed out" },

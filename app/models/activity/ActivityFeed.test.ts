@@ -105,9 +105,13 @@ test("a date filter in the past yields to the event loop between locks", async (
   const readKeys = trackActivityReads()
 
   feed.setDateFilter(PAST_RANGE)
-  await jest.advanceTimersToNextTimerAsync()
+  const readCountAtNextTask = await waitForResult(
+    new Promise((resolve) => setTimeout(() => resolve(readKeys.length), 0)),
+  )
+  await advanceTime(LOAD_MS)
 
-  expect(readKeys).toHaveLength(1)
+  expect(readCountAtNextTask).toBe(1)
+  expect(readKeys).toHaveLength(20)
 })
 
 test("a lock whose newest event precedes the date filter is not read", async () => {

@@ -18,7 +18,7 @@ export const DateFilterChip = observer(function DateFilterChip({
 }): ReactElement {
   const [isOpen, setIsOpen] = useState(false)
   const { date } = feed.filter
-  const value = formatDateFilter(date, useDateFormats())
+  const value = formatDateFilter(date, feed.todayAt, useDateFormats())
 
   function applyFilter(filter: DateFilter): void {
     setIsOpen(false)

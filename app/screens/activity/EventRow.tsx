@@ -39,7 +39,7 @@ export const EventRow = observer(function EventRow({
   const lockName = isLockShown ? formatLockName(lock, groups) : null
   const time = formatTime(event.at)
   const timeNote = event.isTimeApproximate ? translate("activity.approximate") : null
-  const label = [title, lockName, caption, time, timeNote].filter(Boolean).join(", ")
+  const label = [title, time, lockName, caption, timeNote].filter(Boolean).join(", ")
 
   const content = (
     <Row gap="md" paddingX="lg" paddingY="md" style={styles.row}>
@@ -69,7 +69,7 @@ export const EventRow = observer(function EventRow({
           {content}
         </View>
       )}
-      {event.hasGapBefore && <GapNotice lockName={lock.record.name} />}
+      {event.hasGapBefore && <GapNotice />}
     </>
   )
 })

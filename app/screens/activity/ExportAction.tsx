@@ -42,7 +42,7 @@ export const ExportAction = observer(function ExportAction({
           <ListRow
             icon="calendar-blank"
             title={translate("activity.export.dates")}
-            value={formatDateFilter(date, dateFormats)}
+            value={formatDateFilter(date, feed.todayAt, dateFormats)}
           />
         </Card>
         <ExportActivityButton

@@ -8,13 +8,13 @@ import { radii, spacing } from "app/theme/spacing"
 import { createThemedStyles } from "app/theme/theme"
 
 /** Follows the oldest event that was read after the lock had overwritten part of its log. */
-export function GapNotice({ lockName }: { lockName: string }): ReactElement {
+export function GapNotice(): ReactElement {
   const styles = useStyles()
   return (
     <Row accessible padding="md" style={styles.notice}>
       <Icon name="info" size={18} color="textSecondary" />
       <Text preset="caption" color="textSecondary">
-        {translate("activity.gap", { name: lockName })}
+        {translate("activity.gap")}
       </Text>
     </Row>
   )

@@ -1,4 +1,3 @@
-import truncate from "lodash/truncate"
 import { observer } from "mobx-react-lite"
 import { type ReactElement, useState } from "react"
 
@@ -11,16 +10,21 @@ import { formatLockFilter } from "./filterLabels"
 import { LockFilterSheet } from "./LockFilterSheet"
 
 /** Keeps part of the date chip on screen. */
-const MAX_LABEL_LENGTH = 26
+const MAX_LABEL_WIDTH = 180
+/** Beyond it, the group would hide the name of the lock. */
+const MAX_LENGTH_WITH_GROUP = 26
 
 export const LockFilterChip = observer(function LockFilterChip({
   feed,
 }: {
   feed: ActivityFeed
 }): ReactElement {
+  const stores = useAppStores()
   const [isOpen, setIsOpen] = useState(false)
   const { lockId } = feed.filter
-  const value = formatLockFilter(lockId, useAppStores())
+  const value = formatLockFilter(lockId, stores)
+  const isGroupOmitted = lockId !== null && value.length > MAX_LENGTH_WITH_GROUP
+  const label = isGroupOmitted ? stores.locks.getById(lockId).record.name : value
 
   function selectLock(selectedLockId: string | null): void {
     setIsOpen(false)
@@ -31,7 +35,8 @@ export const LockFilterChip = observer(function LockFilterChip({
     <>
       <Chip
         hasCaret
-        label={truncate(value, { length: MAX_LABEL_LENGTH, omission: "…" })}
+        label={label}
+        maxLabelWidth={MAX_LABEL_WIDTH}
         accessibilityLabel={translate("activity.lockFilter.chipLabel", { value })}
         isSelected={lockId !== null}
         onPress={() => setIsOpen(true)}

@@ -1,4 +1,5 @@
-import { type ReactElement, useMemo, useState } from "react"
+import { observer } from "mobx-react-lite"
+import { type ReactElement, useState } from "react"
 
 import { ListSheet } from "app/components/base/ListSheet"
 import { OptionRow } from "app/components/base/OptionRow"
@@ -8,13 +9,12 @@ import { Text } from "app/components/base/Text"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import type { AppStores } from "app/models/AppStores"
-import { getSearchKey } from "core/utils/textKeys"
+import { createSearchPredicate } from "core/locks/lockSearch"
 
 interface LockOption {
   lockId: string | null
   title: string
   subtitle?: string
-  searchKey: string
 }
 
 interface LockFilterSheetProps {
@@ -24,7 +24,7 @@ interface LockFilterSheetProps {
   onSelect: (lockId: string | null) => void
 }
 
-export function LockFilterSheet({
+export const LockFilterSheet = observer(function LockFilterSheet({
   isOpen,
   onClose,
   selectedLockId,
@@ -32,17 +32,15 @@ export function LockFilterSheet({
 }: LockFilterSheetProps): ReactElement {
   const stores = useAppStores()
   const [query, setQuery] = useState("")
-  const options = useMemo(() => (isOpen ? createOptions(stores) : []), [isOpen, stores])
   if (!isOpen && query !== "") setQuery("")
 
-  const terms = getSearchKey(query).split(/\s+/)
   return (
     <ListSheet
       isOpen={isOpen}
       onClose={onClose}
       title={translate("activity.lockFilter.title")}
       header={<LockSearchField onChangeText={setQuery} />}
-      items={options.filter(({ searchKey }) => terms.every((term) => searchKey.includes(term)))}
+      items={isOpen ? findOptions(stores, query) : []}
       getKey={({ lockId }) => lockId ?? ""}
       renderItem={({ lockId, title, subtitle }) => (
         <OptionRow
@@ -61,7 +59,7 @@ export function LockFilterSheet({
       }
     />
   )
-}
+})
 
 /** Holds its own text: a value passed through the portal arrives a render late and moves the caret. */
 function LockSearchField({ onChangeText }: { onChangeText: (text: string) => void }): ReactElement {
@@ -78,21 +76,13 @@ function LockSearchField({ onChangeText }: { onChangeText: (text: string) => voi
   )
 }
 
-function createOptions({ locks, groups }: AppStores): LockOption[] {
-  const lockOptions = locks.sortedByName.map(({ id, record: { name, groupId, serial } }) => {
-    const groupPath = groups
-      .getPath(groupId)
-      .map((group) => group.name)
-      .join(" / ")
-    return {
-      lockId: id,
-      title: name,
-      subtitle: groupPath || translate("status.ungrouped"),
-      searchKey: getSearchKey(`${name} ${groupPath} DLC-${serial}`),
-    }
+function findOptions({ locks, groups }: AppStores, query: string): LockOption[] {
+  const matchesQuery = createSearchPredicate(query)
+  const lockOptions = locks.sortedByName.flatMap(({ id, record: { name, groupId, serial } }) => {
+    const groupNames = groups.getPath(groupId).map((group) => group.name)
+    const subtitle = groupNames.join(" › ") || translate("status.ungrouped")
+    return matchesQuery({ name, serial, groupNames }) ? [{ lockId: id, title: name, subtitle }] : []
   })
-  return [
-    { lockId: null, title: translate("activity.lockFilter.all"), searchKey: "" },
-    ...lockOptions,
-  ]
+  const allLocksOption = { lockId: null, title: translate("activity.lockFilter.all") }
+  return query.trim() === "" ? [allLocksOption, ...lockOptions] : lockOptions
 }

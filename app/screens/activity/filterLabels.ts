@@ -1,3 +1,4 @@
+import { isSameYear } from "date-fns/isSameYear"
 import { parseISO } from "date-fns/parseISO"
 
 import { translate } from "app/i18n/translate"
@@ -22,12 +23,18 @@ export function formatLockFilter(
     : formatLockName(locks.getById(lockId), groups)
 }
 
-export function formatDateFilter(filter: DateFilter, { formatShortDate }: DateFormats): string {
+export function formatDateFilter(
+  filter: DateFilter,
+  todayAt: number,
+  formats: DateFormats,
+): string {
   if (typeof filter === "string") {
     return translate(`activity.dateFilter.preset.${filter}`)
   }
-  const first = formatShortDate(parseISO(filter.firstDay).getTime())
-  const last = formatShortDate(parseISO(filter.lastDay).getTime())
+  const isThisYear = isSameYear(parseISO(filter.firstDay), todayAt)
+  const formatDate = isThisYear ? formats.formatShortDate : formats.formatLongDate
+  const first = formatDate(parseISO(filter.firstDay).getTime())
+  const last = formatDate(parseISO(filter.lastDay).getTime())
   return filter.firstDay === filter.lastDay
     ? first
     : translate("activity.dateFilter.range", { first, last })
