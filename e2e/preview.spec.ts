@@ -74,3 +74,20 @@ test("an unknown scenario lists the valid ones", async ({ page }) => {
 
   await expect(page.getByRole("alert")).toContainText("sample, fresh, large, long-names")
 })
+
+test("the second phone can paste the last share", async ({ preview }) => {
+  const { app } = preview
+  await preview.open()
+  await app.getByRole("button", { name: /^Side door/ }).click()
+  await app.getByRole("button", { name: "Share", exact: true }).click()
+  await app.getByRole("button", { name: "Create share" }).click()
+  await app.getByRole("button", { name: "Email" }).click()
+  await preview.answerSystemDialog("Close")
+
+  await preview.setPhone({ Phone: "Alex's phone" })
+  await preview.pressPanelButton("Copy message")
+  await app.getByRole("button", { name: "Paste a share link" }).click()
+  await app.getByRole("button", { name: "Paste from clipboard" }).click()
+
+  await expect(app.getByText("Side door")).toBeVisible()
+})
