@@ -36,7 +36,11 @@ export function Screen({ preset = "scroll", header, footer, children }: ScreenPr
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         {preset === "scroll" ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            focusable
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         ) : (
