@@ -1,3 +1,5 @@
+import { createLockOptions } from "dev/fixtures/locks"
+
 import {
   ADMIN_PIN,
   enterAdminPin,
@@ -66,7 +68,7 @@ test("long names", async ({ preview, capture }) => {
   await capture("admin-settings-long-name")
 
   await pressButton(preview, "Who has access")
-  await expectText(preview, "This phone")
+  await expectText(preview, /^This phone$/)
   await capture("admin-grants-long-name")
 })
 
@@ -103,11 +105,33 @@ test("an unanswered PIN change", async ({ preview, capture }) => {
 })
 
 test("who has access", async ({ preview, capture }) => {
+  const { userPin } = createLockOptions(0)
   await preview.open()
+  await pressButton(preview, /^Side door, /)
+  await pressButton(preview, "Share")
+  await fillField(preview, "Who it's for (optional)", "Van 1 crew")
+  await pressButton(preview, "Create share")
+  await pressButton(preview, "Share message")
+  await preview.answerSystemDialog("Close")
+
+  await preview.setPhone({ Phone: "Alex's phone" })
+  await preview.pressPanelButton("Open link on this phone")
+  await pressButton(preview, "Add")
+  await expectText(preview, /^Connected$/)
+  await pressButton(preview, "More options")
+  await pressButton(preview, /^Enter PIN/)
+  await fillField(preview, "PIN", userPin)
+  await preview.app.getByRole("textbox", { name: "PIN", exact: true }).press("Enter")
+  await expectText(preview, /^Admin$/)
+
+  await preview.setPhone({ Phone: "Sam's phone" })
   await openAdminSettings(preview, "Side door")
   await pressButton(preview, "Who has access")
-  await expectText(preview, "This phone")
+  await expectText(preview, /^This phone$/)
   await capture("admin-grants")
+
+  await pressButton(preview, /^Revoke Alex's phone/)
+  await capture("admin-grants-revoke")
 })
 
 test("who has access, out of range", async ({ preview, capture }) => {

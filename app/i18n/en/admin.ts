@@ -4,7 +4,7 @@ export const admin = {
   prompt: {
     title: "Admin",
     heading: "Enter the admin PIN",
-    message: "It opens the admin settings of {{name}}.",
+    message: "For {{name}}",
     label: "Admin PIN",
     submit: "Continue",
     checking: "Checking…",
@@ -12,8 +12,7 @@ export const admin = {
       one: "PIN rejected. 1 try left before a 60 second wait.",
       other: "PIN rejected. {{count}} tries left.",
     },
-    blockedTitle: "Too many wrong PINs",
-    blockedMessage: "Wait for the timer to end. You can still lock and unlock.",
+    blockedMessage: "Too many wrong PINs. You can still lock and unlock while you wait.",
     blockedCountdown: "Try again in {{countdown}}",
     uncheckedTitle: "Couldn't check the PIN",
     pinOutdated:
@@ -41,8 +40,6 @@ export const admin = {
     secondsLabel: "Time in seconds",
     secondsHint: "From {{min}} to {{max}} seconds",
     secondsError: "Enter a whole number from {{min}} to {{max}}.",
-    seconds: "{{count}} s",
-    minutes: "{{count}} min",
   },
   access: { section: "Access" },
   device: { section: "Device", remove: "Remove lock" },

@@ -3,7 +3,7 @@ export const firmware = {
   available: {
     summary: "{{version}} available",
     title: "Update available",
-    message: "Settings, PINs and activity stay as they are.",
+    message: "Your settings and PINs are kept.",
   },
   current: {
     summary: "Up to date",
@@ -32,7 +32,7 @@ export const firmware = {
   },
   progress: {
     title: "Updating to {{version}}",
-    message: "Stay next to the lock and keep this screen open.",
+    message: "Stay close and keep this screen open.",
     label: "Update progress",
     sending: "Sending the update",
     verifying: "Verifying",
@@ -46,7 +46,7 @@ export const firmware = {
   succeeded: { title: "Firmware updated", message: "{{name}} now runs version {{version}}." },
   incomplete: {
     title: "Update incomplete – retry",
-    message: "{{cause}} The lock still runs version {{version}}.",
+    message: "The lock still runs version {{version}}. {{cause}}",
     notInstalled: "The update was sent, but not installed.",
     retry: "Retry update",
   },

@@ -39,7 +39,7 @@ export const AdminPinPrompt = observer(function AdminPinPrompt({
   const isDisabled = isBlocked || !bluetooth.isReady
   const invalidation = adminSessions.getPinInvalidation(lock)
   const isPinError = error instanceof InputError || isLockError(error, "pin_rejected", "throttled")
-  useAnnouncement(isBlocked ? translate("admin.prompt.blockedTitle") : null)
+  useAnnouncement(isBlocked ? translate("admin.prompt.blockedMessage") : null)
 
   function submitPin(): void {
     run(() =>
@@ -54,12 +54,21 @@ export const AdminPinPrompt = observer(function AdminPinPrompt({
     <PushedScreen
       title={translate("admin.prompt.title")}
       footer={
-        <Button
-          label={getSubmitLabel(blockedSeconds, isPending)}
-          isLoading={isPending}
-          isDisabled={isDisabled}
-          onPress={submitPin}
-        />
+        <>
+          {error !== null && !isPinError && (
+            <Banner
+              title={translate("admin.prompt.uncheckedTitle")}
+              message={getAdminErrorMessage(error)}
+              onDismiss={clearError}
+            />
+          )}
+          <Button
+            label={translate(isPending ? "admin.prompt.checking" : "admin.prompt.submit")}
+            isLoading={isPending}
+            isDisabled={isDisabled}
+            onPress={submitPin}
+          />
+        </>
       }
     >
       <BluetoothBanner />
@@ -70,7 +79,9 @@ export const AdminPinPrompt = observer(function AdminPinPrompt({
         <ScreenIntro
           icon="timer-fill"
           tone="error"
-          title={translate("admin.prompt.blockedTitle")}
+          title={translate("admin.prompt.blockedCountdown", {
+            countdown: formatCountdown(blockedSeconds),
+          })}
           message={translate("admin.prompt.blockedMessage")}
         />
       ) : (
@@ -93,24 +104,9 @@ export const AdminPinPrompt = observer(function AdminPinPrompt({
         }}
         onSubmitEditing={submitPin}
       />
-      {error !== null && !isPinError && (
-        <Banner
-          title={translate("admin.prompt.uncheckedTitle")}
-          message={getAdminErrorMessage(error)}
-          onDismiss={clearError}
-        />
-      )}
     </PushedScreen>
   )
 })
-
-function getSubmitLabel(blockedSeconds: number, isPending: boolean): string {
-  if (blockedSeconds > 0) {
-    const countdown = formatCountdown(blockedSeconds)
-    return translate("admin.prompt.blockedCountdown", { countdown })
-  }
-  return translate(isPending ? "admin.prompt.checking" : "admin.prompt.submit")
-}
 
 /** A rejection with no attempts left has no field error, because the block explains it. */
 function getFieldError(error: unknown): string | null {

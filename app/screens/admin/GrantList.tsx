@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
-import { StyleSheet } from "react-native"
+import { StyleSheet, View } from "react-native"
 
 import { CardSegment } from "app/components/base/CardSegment"
 import { Section } from "app/components/base/Section"
@@ -34,9 +34,9 @@ export const GrantList = observer(function GrantList({
       contentContainerStyle={styles.content}
       renderItem={({ item }) =>
         item.type === "heading" ? (
-          <Stack style={styles.heading}>
+          <View style={styles.heading}>
             <Section title={item.title} />
-          </Stack>
+          </View>
         ) : (
           <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
             <GrantRow list={list} grant={item.grant} onRevoke={onRevoke} />

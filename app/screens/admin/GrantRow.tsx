@@ -1,8 +1,6 @@
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
-import { Badge } from "app/components/base/Badge"
-import { Button } from "app/components/base/Button"
 import type { IconName } from "app/components/base/icons"
 import { ListRow } from "app/components/base/ListRow"
 import { translate } from "app/i18n/translate"
@@ -33,26 +31,25 @@ export const GrantRow = observer(function GrantRow({
   const { bluetooth } = useAppStores()
   const label = getGrantLabel(grant)
   const details = getGrantDetails(grant, list.findIssuer(grant), useDateFormats())
+  const content = {
+    icon: ACCESS_ICONS[grant.accessType],
+    title: label,
+    subtitle: details.join("\n"),
+  }
+  if (grant.isCaller) {
+    const value = translate("admin.grants.thisPhone")
+    return <ListRow {...content} tone="primary" value={value} valueColor="primary" />
+  }
   return (
     <ListRow
-      icon={ACCESS_ICONS[grant.accessType]}
-      tone={grant.isCaller ? "primary" : "neutral"}
-      title={label}
-      subtitle={details.join("\n")}
-      accessory={
-        grant.isCaller ? (
-          <Badge tone="primary" label={translate("admin.grants.thisPhone")} />
-        ) : (
-          <Button
-            preset="plainDestructive"
-            isCompact
-            label={translate("admin.grants.revoke")}
-            accessibilityLabel={translate("admin.grants.revokeLabel", { label })}
-            isDisabled={!bluetooth.isReady}
-            onPress={() => onRevoke(grant)}
-          />
-        )
-      }
+      {...content}
+      tone="neutral"
+      value={translate("admin.grants.revoke")}
+      valueColor="error"
+      accessibilityLabel={[translate("admin.grants.revokeLabel", { label }), ...details].join(", ")}
+      hasChevron={false}
+      isDisabled={!bluetooth.isReady}
+      onPress={() => onRevoke(grant)}
     />
   )
 })

@@ -24,7 +24,7 @@ export function ScreenIntro({
     <Stack gap="md" paddingX="lg" paddingY="sm" align="center">
       <IconTile icon={icon} tone={tone} shape="circle" size={72} />
       <Stack gap="xs">
-        <Text role="heading" preset="title" align="center">
+        <Text role="heading" preset="title" align="center" isTabular>
           {title}
         </Text>
         <Text preset="callout" color="textSecondary" align="center">

@@ -3,16 +3,16 @@ import { type ReactElement, useState } from "react"
 import { Banner } from "app/components/base/Banner"
 import { Button } from "app/components/base/Button"
 import { Chip } from "app/components/base/Chip"
+import { ChipRow } from "app/components/base/ChipRow"
 import type { IconName } from "app/components/base/icons"
 import { ListRow } from "app/components/base/ListRow"
-import { Row } from "app/components/base/Row"
 import { Sheet } from "app/components/base/Sheet"
 import { TextField } from "app/components/base/TextField"
+import { formatSeconds } from "app/i18n/formatDuration"
 import { translate } from "app/i18n/translate"
 import type { AdminChangeOutcome } from "app/models/admin/AdminStore"
 import { parseSeconds, type SecondsRange } from "app/models/admin/parseSeconds"
 
-import { formatSeconds } from "./formatSeconds"
 import { useSettingChange } from "./useSettingChange"
 
 interface SecondsSetting {
@@ -95,7 +95,7 @@ function SecondsForm({
 
   return (
     <>
-      <Row role="radiogroup" canWrap>
+      <ChipRow>
         {presets
           .filter((preset) => preset >= range.min && preset <= range.max)
           .map((preset) => (
@@ -107,7 +107,7 @@ function SecondsForm({
               onPress={() => setText(String(preset))}
             />
           ))}
-      </Row>
+      </ChipRow>
       <TextField
         label={translate("admin.locking.secondsLabel")}
         value={text}

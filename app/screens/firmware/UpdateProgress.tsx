@@ -33,25 +33,29 @@ export const UpdateProgress = observer(function UpdateProgress({
         illustration={<FirmwareIllustration />}
         title={translate("firmware.progress.title", { version: update.image.version })}
         message={translate("firmware.progress.message")}
-      />
-      <Card isPadded>
-        <Row gap="md">
-          <Stack isFlexible>
-            <ProgressBar label={translate("firmware.progress.label")} progress={update.progress} />
-          </Stack>
-          <Text preset="labelStrong" isTabular>
-            {translate("status.percent", { percent: Math.floor(update.progress * 100) })}
-          </Text>
-        </Row>
-        {RUNNING_PHASES.map((phase, index) => (
-          <Step
-            key={phase}
-            label={translate(`firmware.progress.${phase}`)}
-            isActive={index === activeIndex}
-            isDone={index < activeIndex}
-          />
-        ))}
-      </Card>
+      >
+        <Card isPadded>
+          <Row gap="md">
+            <Stack isFlexible>
+              <ProgressBar
+                label={translate("firmware.progress.label")}
+                progress={update.progress}
+              />
+            </Stack>
+            <Text preset="labelStrong" isTabular>
+              {translate("status.percent", { percent: Math.floor(update.progress * 100) })}
+            </Text>
+          </Row>
+          {RUNNING_PHASES.map((phase, index) => (
+            <Step
+              key={phase}
+              label={translate(`firmware.progress.${phase}`)}
+              isActive={index === activeIndex}
+              isDone={index < activeIndex}
+            />
+          ))}
+        </Card>
+      </EmptyState>
       <Sheet
         isOpen={isLeaveNoticeOpen}
         onClose={() => setIsLeaveNoticeOpen(false)}
