@@ -1,13 +1,13 @@
 import { computeShareExpiry, isShareExpired, SHARE_EXPIRY_DAY_OPTIONS } from "./shareExpiry"
 
-test("the options expire never, or 1, 7 or 30 days after creation", () => {
+test("the options expire 1, 7 or 30 days after creation, or never", () => {
   const createdAt = Date.UTC(2026, 2, 1)
 
   expect(SHARE_EXPIRY_DAY_OPTIONS.map((days) => computeShareExpiry(days, createdAt))).toEqual([
-    null,
     Date.UTC(2026, 2, 2),
     Date.UTC(2026, 2, 8),
     Date.UTC(2026, 2, 31),
+    null,
   ])
 })
 

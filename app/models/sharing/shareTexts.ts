@@ -1,5 +1,5 @@
-import type { DateFormats } from "app/i18n/useDateFormats"
 import { translate } from "app/i18n/translate"
+import type { DateFormats } from "app/i18n/useDateFormats"
 
 import type { CreatedShare } from "./ShareIssuer"
 

@@ -1,3 +1,4 @@
+import noop from "lodash/noop"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
@@ -15,7 +16,6 @@ import { translate } from "app/i18n/translate"
 import type { ShareDraft } from "app/models/sharing/ShareDraft"
 import { useRootNavigation } from "app/navigators/routes"
 import { useAsyncAction } from "app/utils/useAsyncAction"
-import noop from "lodash/noop"
 
 import { ExpirySection } from "./ExpirySection"
 import { LockSelection } from "./LockSelection"
