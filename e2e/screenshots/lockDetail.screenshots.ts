@@ -8,7 +8,7 @@ function pressButton({ app }: PreviewPage, name: string) {
 }
 
 function openDetail({ app }: PreviewPage, name: string) {
-  return app.getByRole("button", { name: new RegExp(`^${name}.*, Battery`) }).click()
+  return app.getByRole("button", { name: new RegExp(`^${name}.*% battery`) }).click()
 }
 
 test("delayed locking", async ({ preview, capture }) => {

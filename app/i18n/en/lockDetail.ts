@@ -52,8 +52,6 @@ export const lockDetail = {
     delayOff: "Off",
     delayAfter: "After {{duration}}",
     openingTime: "Opening time",
-    seconds: "{{seconds}} s",
-    minutes: "{{minutes}} min",
   },
   menu: {
     open: "More options",

@@ -14,8 +14,7 @@ export function SignalBars({ signal }: { signal: SignalStrength }): ReactElement
       {BAR_HEIGHTS.map((height, index) => (
         <Rect
           key={height}
-          x={index * 7}
-          y={16 - height}
+          transform={`translate(${index * 7} ${16 - height})`}
           width={4}
           height={height}
           rx={1.5}

@@ -1,24 +1,13 @@
-import { secondsInMinute } from "date-fns/constants"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
 import { Card } from "app/components/base/Card"
 import { ListRow } from "app/components/base/ListRow"
 import { Section } from "app/components/base/Section"
+import { formatSeconds } from "app/i18n/formatDuration"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import type { LockModel } from "app/models/locks/LockModel"
-
-function formatSeconds(totalSeconds: number): string {
-  const minutes = Math.floor(totalSeconds / secondsInMinute)
-  const seconds = totalSeconds % secondsInMinute
-  return [
-    minutes > 0 && translate("lockDetail.device.minutes", { minutes }),
-    seconds > 0 && translate("lockDetail.device.seconds", { seconds }),
-  ]
-    .filter(Boolean)
-    .join(" ")
-}
 
 export const DeviceSection = observer(function DeviceSection({
   lock,
