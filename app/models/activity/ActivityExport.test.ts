@@ -108,7 +108,7 @@ test("the progress rises in steps and is cleared at the end", async () => {
   await waitForResult(activityExport.run(ALL_ACTIVITY))
   dispose()
 
-  expect(percents).toEqual([0, 30, 58, 86, null])
+  expect(percents).toEqual([0, 30, 44, 58, 72, 86, null])
 })
 
 test.each([

@@ -14,7 +14,7 @@ import { createCsvFormatter } from "./createCsvFormatter"
 import { readEventsOrNull, yieldToEventLoop } from "./incrementalReads"
 
 /** Rows formatted between two yields. */
-const CHUNK_SIZE = 200
+const CHUNK_SIZE = 100
 /** The part of the progress that reading takes. Writing takes the rest. */
 const READ_PERCENT = 30
 
