@@ -1,5 +1,5 @@
 import orderBy from "lodash/orderBy"
-import { computed, makeObservable, observable, runInAction } from "mobx"
+import { compareStructural, computed, makeObservable, observable, runInAction } from "mobx"
 
 import { translate } from "app/i18n/translate"
 import type { ActivityStore } from "app/models/activity/ActivityStore"
@@ -63,14 +63,9 @@ export class IssuedShareStore {
     return getSharedLockStatus(share, sharedLock, lock?.record, this.time.getWallTimeMs())
   }
 
+  /** An observer runs again when the state changes, and not on every tick of the clock. */
   getState(share: IssuedShare): ShareState {
-    const locks = share.locks.map((sharedLock) => {
-      const { serial } = sharedLock
-      const lock = this.locks.findBySerial(serial)
-      const name = lock?.record.name ?? sharedLock.name
-      return { serial, name, lock, status: this.getStatus(share, sharedLock) }
-    })
-    return { status: combineStatuses(locks.map(({ status }) => status)), locks }
+    return computed(() => this.computeState(share), { equals: compareStructural }).get()
   }
 
   /** The shares whose entry for `lock` has `status`. */
@@ -111,6 +106,16 @@ export class IssuedShareStore {
         this.sync.requestSync(lock)
       }
     }
+  }
+
+  private computeState(share: IssuedShare): ShareState {
+    const locks = share.locks.map((sharedLock) => {
+      const { serial } = sharedLock
+      const lock = this.locks.findBySerial(serial)
+      const name = lock?.record.name ?? sharedLock.name
+      return { serial, name, lock, status: this.getStatus(share, sharedLock) }
+    })
+    return { status: combineStatuses(locks.map(({ status }) => status)), locks }
   }
 
   private async deliverRevocations(lock: LockModel, bleId: string): Promise<void> {

@@ -48,6 +48,9 @@ export const ImportReview = observer(function ImportReview({
       }
       footer={
         <>
+          {draft.replacesPinAccess && (
+            <Banner tone="unlocked" message={translate("sharing.import.pinAccessWarning")} />
+          )}
           {submission.errorMessage ? (
             <Banner message={submission.errorMessage} onDismiss={submission.clearError} />
           ) : null}

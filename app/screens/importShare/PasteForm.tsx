@@ -1,5 +1,6 @@
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
+import { Keyboard } from "react-native"
 
 import { Banner } from "app/components/base/Banner"
 import { Button } from "app/components/base/Button"
@@ -31,6 +32,13 @@ export const PasteForm = observer(function PasteForm({
   const { clipboard } = useAppServices()
   const paste = useAsyncAction()
   const hasText = flow.text.trim() !== ""
+
+  function submitText(): void {
+    // On a small phone, the keyboard would hide the error below the field.
+    Keyboard.dismiss()
+    flow.submitText()
+  }
+
   return (
     <Screen
       header={
@@ -40,7 +48,7 @@ export const PasteForm = observer(function PasteForm({
         <Button
           label={translate("sharing.import.continue")}
           isDisabled={!hasText}
-          onPress={() => flow.submitText()}
+          onPress={submitText}
         />
       }
     >

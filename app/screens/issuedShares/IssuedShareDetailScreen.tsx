@@ -2,10 +2,9 @@ import partition from "lodash/partition"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
-import { Card } from "app/components/base/Card"
 import { Header } from "app/components/base/Header"
-import { ListRow } from "app/components/base/ListRow"
 import { Screen } from "app/components/base/Screen"
+import { Text } from "app/components/base/Text"
 import { BluetoothBanner } from "app/components/locks/BluetoothBanner"
 import { translate } from "app/i18n/translate"
 import { useDateFormats } from "app/i18n/useDateFormats"
@@ -37,14 +36,12 @@ export const IssuedShareDetailScreen = observer(function IssuedShareDetailScreen
   const state = issuedShares.getState(share)
   const [endedLocks, liveLocks] = partition(state.locks, ({ status }) => hasAccessEnded(status))
   const isPending = state.status === "revocation_pending"
-  const footer =
-    state.status === "active" ? (
-      <RevokeButton share={share} />
-    ) : (
-      !isPending && (
-        <RemoveButton share={share} hasEnded={liveLocks.length === 0} onRemoved={goBack} />
-      )
-    )
+  let footer: ReactElement | null = null
+  if (state.status === "active") {
+    footer = <RevokeButton share={share} />
+  } else if (!isPending) {
+    footer = <RemoveButton share={share} hasEnded={liveLocks.length === 0} onRemoved={goBack} />
+  }
   return (
     <Screen header={header} footer={footer}>
       <ShareOverview share={share} state={state} />
@@ -59,20 +56,9 @@ export const IssuedShareDetailScreen = observer(function IssuedShareDetailScreen
         locks={liveLocks}
       />
       <SharedLockSection title={translate("sharing.issued.endedLocks")} locks={endedLocks} />
-      <Card>
-        <ListRow
-          title={translate("sharing.issued.created")}
-          value={formatDateTime(share.createdAt)}
-        />
-        <ListRow
-          title={translate("sharing.issued.expiry")}
-          value={
-            share.expiresAt === null
-              ? translate("sharing.noExpiry")
-              : formatDateTime(share.expiresAt)
-          }
-        />
-      </Card>
+      <Text preset="caption" color="textSecondary" align="center">
+        {translate("sharing.issued.created", { time: formatDateTime(share.createdAt) })}
+      </Text>
     </Screen>
   )
 })

@@ -1,15 +1,19 @@
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
-import { ListRow } from "app/components/base/ListRow"
+import { Badge } from "app/components/base/Badge"
+import { Icon } from "app/components/base/Icon"
+import { IconTile } from "app/components/base/IconTile"
+import { Row } from "app/components/base/Row"
+import { Stack } from "app/components/base/Stack"
+import { Text } from "app/components/base/Text"
+import { Touchable } from "app/components/base/Touchable"
 import { translate } from "app/i18n/translate"
 import { useDateFormats } from "app/i18n/useDateFormats"
 import { useAppStores } from "app/models/AppContext"
-import { formatShareTitle } from "app/models/sharing/shareTexts"
-import { toneColors } from "app/theme/colors"
 import type { IssuedShare } from "core/sharing/issuedShare"
 
-import { formatShareStatus, STATUS_STYLES } from "./shareStatus"
+import { formatShareStatus, formatShareTerms, STATUS_STYLES } from "./shareStatus"
 
 interface IssuedShareRowProps {
   share: IssuedShare
@@ -21,21 +25,27 @@ export const IssuedShareRow = observer(function IssuedShareRow({
   onPress,
 }: IssuedShareRowProps): ReactElement {
   const state = useAppStores().issuedShares.getState(share)
-  const { formatDateTime } = useDateFormats()
   const { icon, tone } = STATUS_STYLES[state.status]
-  const expiry =
-    share.expiresAt === null
-      ? translate("sharing.noExpiry")
-      : translate("sharing.issued.until", { endTime: formatDateTime(share.expiresAt) })
+  const recipient = share.recipient ?? translate("sharing.issued.noRecipient")
+  const terms = formatShareTerms(share, state, useDateFormats())
+  const status = formatShareStatus(state)
   return (
-    <ListRow
-      icon={icon}
-      tone={tone}
-      title={share.recipient ?? translate("sharing.issued.noRecipient")}
-      subtitle={`${formatShareTitle(state.locks, share.groupName)} · ${expiry}`}
-      value={formatShareStatus(state)}
-      valueColor={toneColors[tone].foreground}
+    <Touchable
+      feedback="highlight"
+      aria-label={`${recipient}, ${terms}, ${status}`}
       onPress={onPress}
-    />
+    >
+      <Row gap="md" paddingX="lg" paddingY="md">
+        <IconTile icon={icon} tone={tone} />
+        <Stack isFlexible gap="xs" align="flex-start">
+          <Text preset="bodyStrong">{recipient}</Text>
+          <Text preset="caption" color="textSecondary">
+            {terms}
+          </Text>
+          <Badge label={status} tone={tone} />
+        </Stack>
+        <Icon name="caret-right" size={16} color="textSecondary" />
+      </Row>
+    </Touchable>
   )
 })

@@ -8,11 +8,11 @@ import { ProgressBar } from "app/components/base/ProgressBar"
 import { Stack } from "app/components/base/Stack"
 import { Text } from "app/components/base/Text"
 import { translate } from "app/i18n/translate"
+import { useDateFormats } from "app/i18n/useDateFormats"
 import type { ShareState } from "app/models/sharing/IssuedShareStore"
-import { formatShareTitle } from "app/models/sharing/shareTexts"
 import { hasAccessEnded, type IssuedShare } from "core/sharing/issuedShare"
 
-import { formatShareStatus, STATUS_STYLES } from "./shareStatus"
+import { formatShareStatus, formatShareTerms, STATUS_STYLES } from "./shareStatus"
 
 interface ShareOverviewProps {
   share: IssuedShare
@@ -20,6 +20,7 @@ interface ShareOverviewProps {
 }
 
 export function ShareOverview({ share, state }: ShareOverviewProps): ReactElement {
+  const dateFormats = useDateFormats()
   const { icon, tone } = STATUS_STYLES[state.status]
   const statusText = formatShareStatus(state)
   const isPending = state.status === "revocation_pending"
@@ -35,7 +36,7 @@ export function ShareOverview({ share, state }: ShareOverviewProps): ReactElemen
             {share.recipient ?? translate("sharing.issued.noRecipient")}
           </Text>
           <Text preset="callout" color="textSecondary" align="center">
-            {formatShareTitle(state.locks, share.groupName)}
+            {formatShareTerms(share, state, dateFormats)}
           </Text>
         </Stack>
         {!isPending && <Badge label={statusText} tone={tone} />}

@@ -41,12 +41,10 @@ const SharedLockRow = observer(function SharedLockRow({
     <ListRow
       {...STATUS_STYLES[status]}
       title={name}
-      subtitle={translate(`sharing.issued.lockStatus.${status}`)}
-      {...(hasGrantsLink && {
-        value: translate("sharing.issued.whoHasAccess"),
-        valueColor: "primary",
-        onPress: () => navigation.navigate("Grants", { lockId: lock.id }),
-      })}
+      subtitle={translate(
+        hasGrantsLink ? "sharing.issued.openGrants" : `sharing.issued.lockStatus.${status}`,
+      )}
+      onPress={hasGrantsLink ? () => navigation.navigate("Grants", { lockId: lock.id }) : undefined}
     />
   )
 })

@@ -17,9 +17,6 @@ export const ExpirySection = observer(function ExpirySection({
 }: {
   draft: ShareDraft
 }): ReactElement {
-  const { time } = useAppStores()
-  const dateFormats = useDateFormats()
-  const expiresAt = computeShareExpiry(draft.expiryDays, time.getWallTimeMs())
   const title = translate("sharing.form.expiry")
   return (
     <Section title={title}>
@@ -38,10 +35,24 @@ export const ExpirySection = observer(function ExpirySection({
           />
         ))}
       </Row>
-      <Banner
-        tone={expiresAt === null ? "unlocked" : "neutral"}
-        message={formatShareWarning(draft.selectedLocks.length, expiresAt, dateFormats)}
-      />
+      <ExpiryWarning draft={draft} />
     </Section>
+  )
+})
+
+/** Expiry counts from creation, so the end time follows the clock. */
+const ExpiryWarning = observer(function ExpiryWarning({
+  draft,
+}: {
+  draft: ShareDraft
+}): ReactElement {
+  const { time } = useAppStores()
+  const dateFormats = useDateFormats()
+  const expiresAt = computeShareExpiry(draft.expiryDays, time.getWallTimeMs())
+  return (
+    <Banner
+      tone={expiresAt === null ? "unlocked" : "neutral"}
+      message={formatShareWarning(draft.selectedLocks.length, expiresAt, dateFormats)}
+    />
   )
 })

@@ -31,11 +31,6 @@ export const LockSelection = observer(function LockSelection({
           icon={groupName && !onlyRecord ? "folder-fill" : "locked"}
           tone="primary"
           title={formatShareTitle(records, groupName)}
-          value={
-            groupName && !onlyRecord
-              ? translate("status.lockCount", { count: records.length })
-              : undefined
-          }
           subtitle={
             onlyRecord
               ? `${onlyRecord.model} · ${onlyRecord.serial}`

@@ -4,7 +4,8 @@ import { type ReactElement, useState } from "react"
 import { Banner } from "app/components/base/Banner"
 import { Button } from "app/components/base/Button"
 import { Row } from "app/components/base/Row"
-import { Section } from "app/components/base/Section"
+import { Stack } from "app/components/base/Stack"
+import { Text } from "app/components/base/Text"
 import { translate } from "app/i18n/translate"
 import { useDateFormats } from "app/i18n/useDateFormats"
 import { useAppServices, useAppStores } from "app/models/AppContext"
@@ -39,7 +40,7 @@ export const ShareChannels = observer(function ShareChannels({
   }
 
   return (
-    <Section footnote={hasQrCode ? undefined : translate("sharing.ready.qrCodeTooLarge")}>
+    <Stack gap="sm">
       {failure && (
         <Banner
           message={translate(`sharing.ready.failure.${failure}`)}
@@ -68,13 +69,18 @@ export const ShareChannels = observer(function ShareChannels({
           onPress={() => setIsQrCodeOpen(true)}
         />
       </Row>
-      {hasQrCode && (
+      {hasQrCode ? (
         <QrCodeSheet
           url={createdShare.url}
           isOpen={isQrCodeOpen}
           onClose={() => setIsQrCodeOpen(false)}
         />
+      ) : (
+        <Banner tone="neutral" message={translate("sharing.ready.qrCodeTooLarge")} />
       )}
-    </Section>
+      <Text preset="caption" color="textSecondary" align="center">
+        {translate("sharing.ready.shownOnce")}
+      </Text>
+    </Stack>
   )
 })

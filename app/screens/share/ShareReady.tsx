@@ -6,7 +6,6 @@ import { Card } from "app/components/base/Card"
 import { Header } from "app/components/base/Header"
 import { ListRow } from "app/components/base/ListRow"
 import { Screen } from "app/components/base/Screen"
-import { Section } from "app/components/base/Section"
 import { Stack } from "app/components/base/Stack"
 import { Text } from "app/components/base/Text"
 import { SharesIllustration } from "app/components/illustrations/SharesIllustration"
@@ -63,22 +62,21 @@ export function ShareReady({
         </Text>
       </Stack>
       <ShareChannels createdShare={createdShare} />
-      <Section footnote={translate("sharing.ready.shownOnce")}>
-        <Card>
-          {remainingLockCount > 0 && (
-            <ListRow
-              icon="share-network"
-              title={translate("sharing.ready.shareRemaining", { count: remainingLockCount })}
-              onPress={onShareRemaining}
-            />
-          )}
+
+      <Card>
+        {remainingLockCount > 0 && (
           <ListRow
-            icon="users"
-            title={translate("sharing.issued.title")}
-            onPress={() => navigation.navigate("IssuedShares")}
+            icon="share-network"
+            title={translate("sharing.ready.shareRemaining", { count: remainingLockCount })}
+            onPress={onShareRemaining}
           />
-        </Card>
-      </Section>
+        )}
+        <ListRow
+          icon="users"
+          title={translate("sharing.issued.title")}
+          onPress={() => navigation.navigate("IssuedShares")}
+        />
+      </Card>
     </Screen>
   )
 }

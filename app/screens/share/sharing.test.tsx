@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native"
 
 import { decodeShareText } from "core/sharing/shareUrl"
-import { seedGroups, seedLock } from "dev/fixtures/seedPhone"
+import { seedGroups, seedLock, seedSettings } from "dev/fixtures/seedPhone"
 import { launchStores } from "test/launchStores"
 import { advanceAppTime, press, renderApp, typeText } from "test/renderApp"
 import { issueShare } from "test/shares"
@@ -95,6 +95,19 @@ describe("importing", () => {
     crewPhone.incomingUrls.openUrl(urls[0])
 
     await renderApp(crewPhone)
+
+    expect(screen.getByRole("heading", { name: "Lock 1" })).toBeOnTheScreen()
+  })
+
+  test("holds a link until the app lock has passed", async () => {
+    seedSettings(crewPhone, { appLock: true })
+    Object.assign(crewPhone.deviceAuthentication, { isEnrolled: true, scriptedResult: null })
+    await renderApp(crewPhone)
+    await openUrl(urls[0])
+    expect(screen.queryByText("Lock 1", { includeHiddenElements: true })).not.toBeOnTheScreen()
+
+    crewPhone.deviceAuthentication.answerPrompt("success")
+    await advanceAppTime(300)
 
     expect(screen.getByRole("heading", { name: "Lock 1" })).toBeOnTheScreen()
   })

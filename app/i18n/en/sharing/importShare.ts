@@ -1,6 +1,6 @@
 export const importShare = {
   pasteTitle: "Paste a share link",
-  pasteMessage: "Copy the whole message that you received. The app finds the link in it.",
+  pasteMessage: "Copy the whole message you received. The app finds the link in it.",
   paste: "Paste from clipboard",
   messageLabel: "Share message",
   messagePlaceholder: "Or paste the message here",
@@ -20,11 +20,10 @@ export const importShare = {
   currentAccess: {
     ended: "This share gives you access again",
     shorter: "This share lasts at least as long as yours",
-    longer: "The share that you have lasts longer",
-    pin: "The PIN access that you have is stronger",
+    longer: "Your current share lasts longer",
+    pin: "Your PIN access is stronger",
   },
-  pinAccessWarning:
-    "Updating replaces your PIN access. You lose Share and Admin for that lock, and can't revoke the shares that you issued for it.",
+  pinAccessWarning: "Updating replaces your PIN access, so you lose Share, Revoke and Admin.",
   submit: { add: "Add", update: "Update", keep: "Keep my access" },
   success: { add: { one: "Lock added", other: "{{count}} locks added" }, update: "Access updated" },
 } as const

@@ -5,8 +5,7 @@ export const issuedShares = {
   goToLocks: "Go to locks",
   detailTitle: "Share",
   noRecipient: "Unnamed recipient",
-  created: "Created",
-  expiry: "Expiry",
+  created: "Created {{time}}",
   until: "Until {{endTime}}",
   status: {
     active: "Active",
@@ -19,8 +18,8 @@ export const issuedShares = {
   revokedCount: "Revoked on {{count}} of {{total}} locks",
   lockStatus: {
     active: "Opens with this share",
-    revocation_pending: "Still opens until this phone meets it",
-    revoked: "The lock confirmed the revocation",
+    revocation_pending: "Still opens until you're near it",
+    revoked: "Revoked, confirmed by the lock",
     expired: "The share has expired",
     ended_by_pin_change: "Ended when the user PIN changed",
     not_revocable: "May still open. Can't revoke from here",
@@ -35,13 +34,13 @@ export const issuedShares = {
   notRevocableTitle: "This phone's access has changed",
   notRevocableMessage:
     "It can't revoke this share on {{names}}. Use “Who has access” in the lock's Admin settings, on a phone that has entered the PIN.",
-  whoHasAccess: "Who has access",
+  openGrants: "May still open. Revoke it in “Who has access”",
   revoke: "Revoke",
   revokeTitle: "Revoke this share?",
   revokeMessage: {
-    one: "The share stops working when this phone next meets the lock. This can't be undone.",
+    one: "It stops working when this phone next connects to the lock. This can't be undone.",
     other:
-      "The share stops working on each lock when this phone next meets it. This can't be undone.",
+      "It stops working on each lock when this phone next connects to it. This can't be undone.",
   },
   confirmRevoke: "Revoke share",
   remove: "Remove from list",

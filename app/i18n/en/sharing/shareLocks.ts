@@ -25,9 +25,9 @@ export const shareLocks = {
     expiryDays: { one: "1 day", other: "{{count}} days" },
     never: "Never",
     sharer: "Your name",
-    sharerHint: "Shown in the share and in the activity of your locks.",
+    sharerHint: "Shown in the message and in the activity.",
     recipient: "Who it's for (optional)",
-    recipientHint: "Names them in the activity, and helps you find this share later.",
+    recipientHint: "Shown in the activity and in your list of shares.",
     create: "Create share",
   },
   warning: {
@@ -47,7 +47,7 @@ export const shareLocks = {
     email: "Email",
     qrCode: "QR code",
     qrCodeTitle: "Scan with the other phone",
-    qrCodeMessage: "Use its camera. It needs Digital Lock Control installed.",
+    qrCodeMessage: "Use its camera, with this app installed.",
     qrCodeLabel: "QR code of the share link",
     qrCodeTooLarge: "This share is too big for a QR code. Use the message, or share fewer locks.",
     failure: {
@@ -55,7 +55,7 @@ export const shareLocks = {
       share_sheet: "The share sheet didn't open. Try again, or use email.",
     },
     shareRemaining: { one: "Share the other lock", other: "Share the other {{count}} locks" },
-    shownOnce: "The link isn't kept, so pass it on before you leave this screen.",
+    shownOnce: "The link isn't kept. Pass it on before you leave.",
   },
   message: {
     subject: "{{sharer}} shared {{title}} with you",
