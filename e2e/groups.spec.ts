@@ -4,15 +4,12 @@ import { dragLockBelow, getGroupHeading, openGroupsTab } from "./support/groupSt
 // Tall enough for every row of the sample fleet, so that no drag scrolls the list.
 test.use({ viewport: { width: 390, height: 1400 } })
 
-test.beforeEach(async ({ preview }) => {
-  await preview.open()
-  await openGroupsTab(preview)
-})
-
 test("a lock dragged into another group is still there after a reload", async ({
   page,
   preview,
 }) => {
+  await preview.open()
+  await openGroupsTab(preview)
   await dragLockBelow(page, "Side door", getGroupHeading(preview, "Van 2"))
   await page.mouse.up()
   await expect(preview.app.getByText("Moved to Van 2")).toBeVisible()
@@ -24,6 +21,8 @@ test("a lock dragged into another group is still there after a reload", async ({
 })
 
 test("a new, empty group takes one dragged lock after another", async ({ page, preview }) => {
+  await preview.open()
+  await openGroupsTab(preview)
   await preview.app.getByRole("button", { name: "New group" }).click()
   await preview.app.getByRole("textbox", { name: "Group name" }).fill("Yard")
   await preview.app.getByRole("button", { name: "Create" }).click()
@@ -40,6 +39,8 @@ test("a new, empty group takes one dragged lock after another", async ({ page, p
 })
 
 test("a drop that cannot be stored puts the lock back and says so", async ({ page, preview }) => {
+  await preview.open()
+  await openGroupsTab(preview)
   await preview.setPhone({ Storage: "Writes fail" })
   await dragLockBelow(page, "Side door", getGroupHeading(preview, "Van 2"))
   await page.mouse.up()
@@ -49,4 +50,19 @@ test("a drop that cannot be stored puts the lock back and says so", async ({ pag
   const handleBox = await page.getByTestId("drag-handle:Side door").boundingBox()
   const headingBox = await getGroupHeading(preview, "Van 2").boundingBox()
   expect(handleBox!.y).toBeLessThan(headingBox!.y)
+})
+
+test("a lock can be dragged at the end of 200 locks in 40 groups", async ({ page, preview }) => {
+  await preview.open("large")
+  await openGroupsTab(preview)
+  const hint = preview.app.getByText(/^Drag a lock by its handle/)
+  await expect(async () => {
+    await hint.scrollIntoViewIfNeeded()
+    await expect(getGroupHeading(preview, "Van 40")).toBeInViewport({ timeout: 200 })
+  }).toPass({ intervals: [100] })
+  await expect(page.getByTestId("drag-handle:Side door 20")).not.toBeAttached()
+
+  await dragLockBelow(page, "Side door 39", getGroupHeading(preview, "Van 40"))
+  await page.mouse.up()
+  await expect(getGroupHeading(preview, "Van 40")).toHaveAccessibleName("Van 40, 6 locks")
 })

@@ -37,4 +37,9 @@ test("lowering the retention of a large fleet", async ({ preview, capture }) => 
   await app.getByRole("radio", { name: "100 events" }).click()
   await expect(app.getByText(/older events\?$/)).toBeVisible({ timeout: 60_000 })
   await capture("settings-retention-confirmation")
+
+  await app.getByRole("button", { name: "Delete events" }).click()
+  await expect(app.getByRole("progressbar", { name: "Deleting older events…" })).toBeVisible()
+  await expect(app.getByText("Newest 100 events per lock")).toBeAttached()
+  await expect(app.getByRole("dialog")).toBeHidden({ timeout: 60_000 })
 })

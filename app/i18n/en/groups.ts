@@ -19,6 +19,7 @@ export const groups = {
   rename: "Rename",
   renameTitle: "Rename group",
   addSubgroup: "Add subgroup",
+  atMaxDepth: "This group is {{maxDepth}} levels deep, so it can't have subgroups.",
   nest: "Move to…",
   nestTitle: "Move group to",
   topLevel: "Top level",
@@ -26,7 +27,7 @@ export const groups = {
   shift: { up: "Move up", down: "Move down" },
   shifted: { up: "Moved {{name}} up", down: "Moved {{name}} down" },
   moveLock: "Move",
-  moveLockLabel: "Move {{name}} to a group",
+  moveLockLabel: "{{name}}, move to group",
   moveFailed: "Couldn't move {{name}}",
   delete: {
     action: "Delete group",

@@ -58,9 +58,6 @@ export const GroupSheets = observer(function GroupSheets({
     },
     {
       title: translate("groups.addSubgroup"),
-      subtitle: isAtMaxDepth
-        ? translate("errors.group.too_deep", { maxDepth: MAX_GROUP_DEPTH })
-        : undefined,
       icon: "folder-plus",
       isDisabled: isAtMaxDepth,
       onPress: () => onChangeSheet("addSubgroup"),
@@ -86,6 +83,9 @@ export const GroupSheets = observer(function GroupSheets({
         onClose={closeSheet}
         overline={ancestorNames.join(" › ")}
         title={group.name}
+        message={
+          isAtMaxDepth ? translate("groups.atMaxDepth", { maxDepth: MAX_GROUP_DEPTH }) : undefined
+        }
         actions={actions}
       />
       <NameSheet

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react"
 
+import { Button } from "app/components/base/Button"
 import { Card } from "app/components/base/Card"
 import { Header } from "app/components/base/Header"
 import { ListRow } from "app/components/base/ListRow"
@@ -41,6 +42,11 @@ export function LicensesScreen({ navigation }: RootScreenProps<"Licenses">): Rea
         title={openWork?.name ?? ""}
       >
         <Text preset="caption">{text === "" ? translate("settings.licenses.noText") : text}</Text>
+        <Button
+          preset="secondary"
+          label={translate("common.close")}
+          onPress={() => setOpenWork(null)}
+        />
       </Sheet>
     </Screen>
   )
