@@ -211,3 +211,14 @@ test("an idle connection causes no storage write", async () => {
 
   expect(listener).not.toHaveBeenCalled()
 })
+
+test("a connection closes when its share expires", async () => {
+  const lock = site.addPairedLock()
+  const app = await launchStores(site.phone)
+  await app.waitUntilConnected(lock)
+
+  app.getModel(lock).assignFields({ shareExpiresAt: Date.now() })
+  await advanceTime(250)
+
+  expect(app.getModel(lock).connection).not.toBe("connected")
+})

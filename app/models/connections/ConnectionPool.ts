@@ -149,6 +149,8 @@ export class ConnectionPool {
       this.closeIdleLinks(() => true)
       return
     }
+    // A share can expire during a session, which the lock notices only at the next request.
+    this.closeIdleLinks((lock) => lock.link.state === "open" && lock.accessProblem !== null)
     for (let step = this.getNextStep(); step; step = this.getNextStep()) {
       this.applyStep(step)
     }
