@@ -1,3 +1,4 @@
+import noop from "lodash/noop"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
@@ -7,7 +8,6 @@ import { Badge } from "app/components/base/Badge"
 import { Icon } from "app/components/base/Icon"
 import { IconButton } from "app/components/base/IconButton"
 import { Row } from "app/components/base/Row"
-import { Stack } from "app/components/base/Stack"
 import { Text } from "app/components/base/Text"
 import { Touchable } from "app/components/base/Touchable"
 import { translate } from "app/i18n/translate"
@@ -18,6 +18,9 @@ import { summarizeGroup, type SummaryPart } from "core/locks/groupSummary"
 import type { GroupItem } from "core/locks/lockTree"
 
 import { GroupCheckbox } from "./GroupCheckbox"
+
+/** A longer name gets the whole width, with the summary below it. */
+const MAX_INLINE_NAME_LENGTH = 14
 
 interface GroupHeaderProps extends GroupItem {
   list: LockListStore
@@ -40,6 +43,7 @@ export const GroupHeader = observer(function GroupHeader({
   const { haptics } = useAppServices()
   const name = groups.findById(groupId)?.name ?? translate("status.ungrouped")
   const locks = groups.getLocksWithSubgroups(groupId)
+  const isInline = name.length <= MAX_INLINE_NAME_LENGTH
   const summary = summarizeGroup(locks)
   const formatCount = (total: string): string =>
     lockCount === locks.length
@@ -63,11 +67,13 @@ export const GroupHeader = observer(function GroupHeader({
   return (
     <Row gap="none" style={{ paddingLeft: spacing.xs + (depth - 1) * spacing.lg }}>
       <GestureDetector gesture={longPress} touchAction="pan-y">
-        <View collapsable={false} style={styles.content}>
+        <View collapsable={false} style={[styles.content, isInline && styles.inlineContent]}>
           <Touchable
             aria-label={label}
             aria-expanded={!isCollapsed}
             onPress={() => list.toggleGroup(groupId)}
+            // With a handler, the release of a long press does not also count as a press.
+            onLongPress={noop}
             style={styles.toggle}
           >
             <Icon name={isCollapsed ? "caret-right" : "caret-down"} size={16} />
@@ -76,7 +82,7 @@ export const GroupHeader = observer(function GroupHeader({
             </Text>
             <Badge label={formatCount(String(locks.length))} />
           </Touchable>
-          <Stack aria-hidden align="flex-end" style={styles.summary}>
+          <View aria-hidden style={isInline ? styles.inlineSummary : styles.stackedSummary}>
             {summary.map((part) => (
               <Text
                 key={part.type}
@@ -87,7 +93,7 @@ export const GroupHeader = observer(function GroupHeader({
                 {formatSummaryPart(part)}
               </Text>
             ))}
-          </Stack>
+          </View>
         </View>
       </GestureDetector>
       {list.selection.isActive ? (
@@ -104,13 +110,23 @@ export const GroupHeader = observer(function GroupHeader({
 })
 
 const styles = StyleSheet.create({
-  content: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  content: { flex: 1 },
+  inlineContent: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   toggle: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  summary: { maxWidth: "45%" },
+  inlineSummary: { maxWidth: "45%" },
+  stackedSummary: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.sm,
+    marginTop: -spacing.sm,
+    marginBottom: spacing.sm,
+    paddingLeft: spacing.xl,
+  },
 })

@@ -54,7 +54,7 @@ export const LockRow = observer(function LockRow({
   }
 
   return (
-    <View style={[styles.row, isInline && styles.inline]}>
+    <View aria-hidden={isDisabled} style={[styles.row, isInline && styles.inline]}>
       <Touchable
         role={selection.isActive ? "checkbox" : "button"}
         aria-label={getLockLabel(lock, statusText)}
