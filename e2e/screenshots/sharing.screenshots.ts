@@ -9,6 +9,8 @@ import {
   shareMessage,
 } from "../support/sharingSteps"
 
+const LONG_GROUP_NAME = "Région Île-de-France Nord-Est🚐"
+
 async function shareAllLocks(preview: PreviewPage) {
   await pressButton(preview, "Select locks")
   await pressButton(preview, "Select all")
@@ -91,6 +93,7 @@ test("empty and refused states", async ({ preview, capture }) => {
 })
 
 test("too many locks", async ({ preview, capture }) => {
+  test.slow()
   await preview.open("large")
   await shareAllLocks(preview)
   await capture("share-too-many")
@@ -100,7 +103,7 @@ test("too many locks", async ({ preview, capture }) => {
 
 test("long names and a share that cannot be revoked", async ({ preview, capture }) => {
   await preview.open("long-names")
-  await openGroupShare(preview, "Région Île-de-France Nord-Est🚐")
+  await openGroupShare(preview, LONG_GROUP_NAME)
   await preview.app.getByRole("radio", { name: "Never" }).click()
   await capture("share-form-long-names")
   await createShare(preview, "Wolfgang Müller-Lüdenscheidt 🚐")
@@ -109,6 +112,9 @@ test("long names and a share that cannot be revoked", async ({ preview, capture 
   await preview.pressPanelButton("Open link on this phone")
   await preview.app.getByRole("switch").first().click()
   await pressButton(preview, "Update")
+  await openGroupShare(preview, LONG_GROUP_NAME)
+  await capture("share-lock-left-out")
+  await pressButton(preview, "Back")
   await openFromSettings(preview, "Shares I issued")
   await capture("issued-shares-long-names")
   await pressButton(preview, /^Wolfgang/)

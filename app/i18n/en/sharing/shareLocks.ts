@@ -61,6 +61,6 @@ export const shareLocks = {
     subject: "{{sharer}} shared {{title}} with you",
     introduction: "{{sharer}} shared {{title}} with you in Digital Lock Control. Open this link:",
     instructions:
-      "If the link doesn't open, copy this whole message. In the app, tap “Add lock”, then “Paste a share link”.",
+      "If the link doesn't open, copy this whole message. In the app, open Settings and tap “Paste a share link”.",
   },
 } as const
