@@ -130,7 +130,7 @@ test("who has access", async ({ preview, capture }) => {
   await expectText(preview, /^This phone$/)
   await capture("admin-grants")
 
-  await pressButton(preview, /^Revoke Alex's phone/)
+  await pressButton(preview, /^Alex's phone, Revoke/)
   await capture("admin-grants-revoke")
 })
 

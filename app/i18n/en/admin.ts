@@ -90,7 +90,6 @@ export const admin = {
     expires: "Ends {{time}}",
     noExpiry: "No end date",
     revoke: "Revoke",
-    revokeLabel: "Revoke {{label}}",
     revokeTitle: "Revoke {{label}}?",
     revokeConfirm: "Revoke access",
     shareMessage: "This share stops working at once, for everyone who has its message.",

@@ -171,7 +171,7 @@ describe("who has access", () => {
     await press("Who has access")
     expect(screen.getByText("This phone")).toBeOnTheScreen()
 
-    await press(/^Revoke Alex's phone/)
+    await press(/^Alex's phone, Revoke/)
     expect(screen.getByText(/every share made on it ends too/)).toBeOnTheScreen()
     expect(screen.getByText(/^Anyone who knows the PIN can add the lock again/)).toBeOnTheScreen()
     await press("Revoke access", { settleMs: 1_000 })

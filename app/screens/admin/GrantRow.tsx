@@ -29,27 +29,22 @@ export const GrantRow = observer(function GrantRow({
   onRevoke,
 }: GrantRowProps): ReactElement {
   const { bluetooth } = useAppStores()
-  const label = getGrantLabel(grant)
   const details = getGrantDetails(grant, list.findIssuer(grant), useDateFormats())
-  const content = {
-    icon: ACCESS_ICONS[grant.accessType],
-    title: label,
-    subtitle: details.join("\n"),
-  }
-  if (grant.isCaller) {
-    const value = translate("admin.grants.thisPhone")
-    return <ListRow {...content} tone="primary" value={value} valueColor="primary" />
-  }
+  const { isCaller } = grant
+  const label = getGrantLabel(grant)
+  const value = translate(isCaller ? "admin.grants.thisPhone" : "admin.grants.revoke")
   return (
     <ListRow
-      {...content}
-      tone="neutral"
-      value={translate("admin.grants.revoke")}
-      valueColor="error"
-      accessibilityLabel={[translate("admin.grants.revokeLabel", { label }), ...details].join(", ")}
+      icon={ACCESS_ICONS[grant.accessType]}
+      tone={isCaller ? "primary" : "neutral"}
+      title={label}
+      value={value}
+      valueColor={isCaller ? "primary" : "error"}
+      subtitle={details.join("\n")}
+      accessibilityLabel={[label, value, ...details].join(", ")}
       hasChevron={false}
-      isDisabled={!bluetooth.isReady}
-      onPress={() => onRevoke(grant)}
+      isDisabled={!isCaller && !bluetooth.isReady}
+      onPress={isCaller ? undefined : () => onRevoke(grant)}
     />
   )
 })
