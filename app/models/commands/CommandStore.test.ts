@@ -103,3 +103,16 @@ test("a command leaves a breadcrumb with its result and no user data", async () 
     { category: "command", action: "unlock", result: "ok" },
   ])
 })
+
+test("a command that waits for a connection is written before the log is read", async () => {
+  site.radio.dropConnections(lock.serial)
+  lock.appendLogEntries([{ at: Date.now(), action: "lock" }])
+  const commandSpy = jest.spyOn(site.phone.lockTransport, "command")
+  const readLogSpy = jest.spyOn(site.phone.lockTransport, "readLog")
+
+  await waitForResult(app.commands.send(model, "unlock"))
+
+  expect(commandSpy.mock.invocationCallOrder[0]).toBeLessThan(
+    readLogSpy.mock.invocationCallOrder[0],
+  )
+})

@@ -1,4 +1,5 @@
 import type { ActivityStore } from "app/models/activity/ActivityStore"
+import { yieldToEventLoop } from "app/models/activity/incrementalReads"
 import type { LockModel } from "app/models/locks/LockModel"
 import type { StorageStore } from "app/models/system/StorageStore"
 import { LockError } from "core/transport/LockError"
@@ -52,6 +53,8 @@ export class SyncStore {
     while (sync.needsPass) {
       sync.needsPass = false
       lock.link.isSyncing = lock.link.state === "open"
+      // A command that was waiting for this session is written first.
+      await yieldToEventLoop()
       await this.storage.runRetryable(`sync:${lock.id}`, () => this.runPass(lock))
     }
     lock.link.isSyncing = false
