@@ -115,7 +115,7 @@ export class ConnectionPool {
 
   private handleAdvertisement(serial: string): void {
     for (const request of this.requests) {
-      if (request.lock.record.serial === serial) {
+      if (request.lock.serial === serial) {
         request.handleAdvertisement(this.clock.getMonotonicTimeMs())
         if (!request.options.isBatch) {
           this.update()
@@ -177,7 +177,7 @@ export class ConnectionPool {
     const nowMs = this.clock.getMonotonicTimeMs()
     const requestsByLock = new Map([...this.requests].map((request) => [request.lock, request]))
     const entries = this.locks.all.flatMap((lock) => {
-      const advertisement = this.scan.getAdvertisement(lock.record.serial)
+      const advertisement = this.scan.getAdvertisement(lock.serial)
       return createPoolEntry(lock, advertisement, requestsByLock.get(lock), nowMs) ?? []
     })
     const isPastDelay = nowMs - (this.startedAtMs ?? nowMs) >= AUTO_CONNECT_DELAY_MS
@@ -189,7 +189,7 @@ export class ConnectionPool {
 
   private applyStep({ type, lockId }: PoolStep): void {
     const lock = this.locks.getById(lockId)
-    const advertisement = this.scan.getAdvertisement(lock.record.serial)
+    const advertisement = this.scan.getAdvertisement(lock.serial)
     if (type === "disconnect") {
       this.sessions.close(lock)
     } else if (advertisement) {

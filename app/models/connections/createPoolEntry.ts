@@ -14,14 +14,15 @@ export function createPoolEntry(
   nowMs: number,
 ): PoolEntry | null {
   const { link, record } = lock
+  const linkState = link.state
   const mayAttempt = request ? request.hasNewAdvertisement : nowMs >= link.retryAtMs
-  if (link.state === "closed" && (!advertisement || (record.accessProblem && !mayAttempt))) {
+  if (linkState === "closed" && (!advertisement || (record.accessProblem && !mayAttempt))) {
     return null
   }
   const advertisementAgeMs = advertisement ? nowMs - advertisement.receivedAtMs : Infinity
   return {
     lockId: lock.id,
-    linkState: link.state,
+    linkState,
     isAdvertising: advertisement !== undefined && (request?.hasNewAdvertisement ?? true),
     isConnectable: mayAttempt && advertisementAgeMs <= MAX_ADVERTISEMENT_AGE_MS,
     isLeased: link.leaseCount > 0,

@@ -18,6 +18,8 @@ export interface LockContext {
 /** One lock: its stored record, its connection, and the values that screens derive from them. */
 export class LockModel {
   readonly id: string
+  /** Equals `record.serial`, without the cost of an observable read on each advertisement. */
+  readonly serial: string
   /** Each field is observable separately. Change it through `LockStore`, which also stores it. */
   readonly record: Readonly<Lock>
   readonly link = new PoolLink()
@@ -29,6 +31,7 @@ export class LockModel {
     private readonly context: LockContext,
   ) {
     this.id = record.id
+    this.serial = record.serial
     this.record = observable(record, undefined, { deep: false })
     makeObservable<this, "relockAtMs">(this, {
       relockAtMs: observable,
