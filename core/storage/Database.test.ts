@@ -77,3 +77,12 @@ test("arbitrary stored text is reported as unreadable and never throws", async (
     { seed: 1, numRuns: 1_000 },
   )
 })
+
+test("a value that is corrupted right after its write is unreadable", async () => {
+  const { storage, database } = createDatabase()
+  await database.write({ key: { name: "Van" } })
+
+  storage.entries.set("key", "{")
+
+  expect([await database.read("key", schema), database.isUnreadable("key")]).toEqual([null, true])
+})

@@ -19,6 +19,9 @@ export class Database {
   private readonly queue = new PQueue({ concurrency: 1 })
   private readonly unreadableKeys = new Set<string>()
   private readonly unreadableKeyChanges = new Emitter<string[]>()
+  /** Each page of a log sync reads the value that the previous page wrote, which is slow to decode. */
+  private lastWrite: { entries: Record<string, unknown>; texts: Record<string, string> } | null =
+    null
 
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -43,7 +46,10 @@ export class Database {
   async readMany<Data>(keys: string[], schema: z.ZodType<Data>): Promise<Data[]> {
     const values: Data[] = []
     for (const [key, text] of Object.entries(await this.readTexts(keys))) {
-      const value = decodeStoredValue(text, schema)
+      const value =
+        text === this.lastWrite?.texts[key]
+          ? (this.lastWrite.entries[key] as Data)
+          : decodeStoredValue(text, schema)
       if (value !== null) {
         values.push(value)
       } else if (!this.isUnreadable(key)) {
@@ -60,7 +66,7 @@ export class Database {
     return value ?? null
   }
 
-  /** Writes all `entries` in one transaction. */
+  /** Writes all `entries` in one transaction. The caller must not mutate them afterwards. */
   async write(entries: Record<string, unknown>): Promise<void> {
     const unreadableKey = Object.keys(entries).find((key) => this.isUnreadable(key))
     if (unreadableKey !== undefined) {
@@ -68,6 +74,7 @@ export class Database {
     }
     const texts = mapValues(entries, encodeStoredValue)
     await wrapStorageFailure("write_failed", () => this.storage.setMany(texts))
+    this.lastWrite = { entries, texts }
   }
 
   async remove(keys: string[]): Promise<void> {
