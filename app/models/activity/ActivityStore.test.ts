@@ -176,3 +176,16 @@ test("a command does not overwrite corrupt activity", async () => {
 
   expect(site.phone.keyValueStorage.entries.get(getActivityKey(lockId))).toBe(storedText)
 })
+
+test("a command writes the lock's activity once", async () => {
+  const app = await launchConnected()
+  const activityKey = getActivityKey(app.getModel(lock).id)
+  let writeCount = 0
+  site.phone.keyValueStorage.subscribeToAccess(({ operation, entries }) => {
+    writeCount += Number(operation === "write" && activityKey in entries)
+  })
+
+  await sendCommand(app, "unlock")
+
+  expect(writeCount).toBe(1)
+})

@@ -1,3 +1,4 @@
+import isEqual from "lodash/isEqual"
 import { nanoid } from "nanoid"
 import { z } from "zod"
 
@@ -114,7 +115,9 @@ export class ActivityStore {
     }
     const events = mergeEvents(storedEvents, incomingEvents, this.settings.values.activityRetention)
     const fields = { ...otherFields, latestEventAt: events[0]?.at ?? null }
-    await this.locks.commit([{ lock, fields }], { [getActivityKey(lock.id)]: events })
+    // The log page that follows a command usually holds only the event that is already stored.
+    const entries = isEqual(events, storedEvents) ? {} : { [getActivityKey(lock.id)]: events }
+    await this.locks.commit([{ lock, fields }], entries)
     this.changes.emit({ lockId: lock.id, events })
   }
 }
