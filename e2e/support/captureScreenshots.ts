@@ -1,28 +1,35 @@
 import { expect, type Page } from "@playwright/test"
 
 import { findViolations } from "./accessibility"
+import { LARGE_TEXT_STYLE } from "./largeText"
 
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 568 },
 ]
-const COLOR_SCHEMES = ["light", "dark"] as const
 const HIDE_SIMULATOR_STYLE = ".panel-toggle, .system-backdrop { display: none !important }"
+const { directory, colorSchemes, textStyle } = process.env.LARGE_TEXT
+  ? ({
+      directory: "screenshots/large-text",
+      colorSchemes: ["light"],
+      textStyle: LARGE_TEXT_STYLE,
+    } as const)
+  : ({ directory: "screenshots", colorSchemes: ["light", "dark"], textStyle: "" } as const)
 /** Reanimated animates in JavaScript, which Playwright can neither detect nor fast-forward. */
 const ANIMATION_DURATION_MS = 500
 
-/** Writes screenshots/`name`-<scheme>-<width>.png, then restores the viewport and light scheme. */
+/** Writes `name`-<scheme>-<width>.png, then restores the viewport and light scheme. */
 export async function captureScreenshots(page: Page, name: string) {
   const initialViewport = page.viewportSize()!
-  const style = await page.addStyleTag({ content: HIDE_SIMULATOR_STYLE })
+  const style = await page.addStyleTag({ content: HIDE_SIMULATOR_STYLE + textStyle })
   const variantsByViolation: Record<string, string[]> = {}
   for (const viewport of VIEWPORTS) {
     await resizeViewport(page, viewport)
-    for (const colorScheme of COLOR_SCHEMES) {
+    for (const colorScheme of colorSchemes) {
       await page.emulateMedia({ colorScheme })
       await waitForRender(page)
       const variant = `${colorScheme}-${viewport.width}`
-      await page.screenshot({ path: `screenshots/${name}-${variant}.png`, animations: "disabled" })
+      await page.screenshot({ path: `${directory}/${name}-${variant}.png`, animations: "disabled" })
       for (const violation of await findViolations(page)) {
         variantsByViolation[violation] = [...(variantsByViolation[violation] ?? []), variant]
       }
