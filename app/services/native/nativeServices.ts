@@ -12,8 +12,8 @@ import { fileExport } from "./fileExport"
 import { firmwareFiles } from "./firmwareFiles"
 import { haptics } from "./haptics"
 import { keepAwake } from "./keepAwake"
-import { credentialStorage } from "./keychain/credentialStorage"
 import { deviceAuthentication } from "./keychain/deviceAuthentication"
+import { KeychainCredentialStorage } from "./keychain/KeychainCredentialStorage"
 import { keyValueStorage } from "./keyValueStorage"
 import { LinkingUrls } from "./LinkingUrls"
 import { createCrashReporter } from "./sentry/crashReporter"
@@ -27,7 +27,7 @@ export function createNativeServices(): AppServices {
     lockTransport: new BluetoothLockTransport(new BlePlxGattClient(), systemClock),
     bluetoothPermission,
     keyValueStorage,
-    credentialStorage,
+    credentialStorage: new KeychainCredentialStorage("credential"),
     clock: systemClock,
     deviceAuthentication,
     appState,

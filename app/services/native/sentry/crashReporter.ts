@@ -12,7 +12,7 @@ function formatBreadcrumb(breadcrumb: Breadcrumb): string {
 
 /**
  * Starts Sentry. Metro embeds the DSN from `sentry.options.json`; without it, nothing is sent.
- * Never add `Sentry.wrap`: it records the label of every touched element, PIN keys included.
+ * Never add `Sentry.wrap`: it records the label of every touched element, lock names included.
  */
 export function createCrashReporter(): CrashReporter {
   init({

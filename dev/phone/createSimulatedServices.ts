@@ -1,8 +1,7 @@
 import { createAsyncStorage } from "@react-native-async-storage/async-storage"
-import { type ReactElement, use } from "react"
 
-import { App } from "app/App"
 import type { AppServices } from "app/services/AppServices"
+import { KeychainCredentialStorage } from "app/services/native/keychain/KeychainCredentialStorage"
 import { createNativeServices } from "app/services/native/nativeServices"
 import { BluetoothLockTransport } from "core/transport/BluetoothLockTransport"
 import { FakeBluetoothPermission } from "dev/fakes/FakeBluetoothPermission"
@@ -10,8 +9,8 @@ import { SimulatedRadio } from "dev/simulator/SimulatedRadio"
 
 import { loadLocks } from "./loadLocks"
 
-/** The native transport is replaced before its first use, so the phone's Bluetooth stays unused. */
-async function createServices(): Promise<AppServices> {
+/** The phone's services with a simulated radio, and with storage apart from that of real locks. */
+export async function createSimulatedServices(): Promise<AppServices> {
   const services = createNativeServices()
   const radio = new SimulatedRadio(services.clock)
   await loadLocks(radio, createAsyncStorage("simulated-locks"))
@@ -19,12 +18,8 @@ async function createServices(): Promise<AppServices> {
     ...services,
     lockTransport: new BluetoothLockTransport(radio.createClient(), services.clock),
     bluetoothPermission: new FakeBluetoothPermission(),
+    // Replace both or neither: the app deletes each credential that has no lock record.
+    keyValueStorage: createAsyncStorage("simulated-app"),
+    credentialStorage: new KeychainCredentialStorage("simulated-credential"),
   }
-}
-
-const servicesPromise = createServices()
-
-/** Suspends, behind the splash screen, until the locks are restored. */
-export function SimulatedApp(): ReactElement {
-  return <App services={use(servicesPromise)} />
 }

@@ -2,14 +2,15 @@ import { ACCESSIBLE, STORAGE_TYPE } from "react-native-keychain"
 
 import { createKeychainError, fakeKeychainModule as keychain } from "test/native/fakeKeychainModule"
 
-import { credentialStorage as storage } from "./credentialStorage"
 import { deviceAuthentication } from "./deviceAuthentication"
+import { KeychainCredentialStorage } from "./KeychainCredentialStorage"
 
 jest.mock("react-native-keychain", () =>
   jest.requireActual("test/native/fakeKeychainModule").loadLibrary(),
 )
 
 const STORAGE_ERROR = createKeychainError("E_STORAGE_ACCESS_ERROR")
+const storage = new KeychainCredentialStorage("credential")
 
 async function setSecrets(secrets: string[]) {
   for (const secret of secrets) {
@@ -92,4 +93,10 @@ test("getLockIds lists the locks without the app lock's sentinel or its prompt",
 
   expect(await storage.getLockIds()).toEqual(["lock-1", "lock-2"])
   expect(keychain.promptTitles).toEqual([])
+})
+
+test("getLockIds omits the locks of another namespace", async () => {
+  await new KeychainCredentialStorage("other-credential").setSecret("lock-1", "first")
+
+  expect(await storage.getLockIds()).toEqual([])
 })
