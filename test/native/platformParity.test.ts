@@ -54,6 +54,11 @@ test("both platforms are portrait only", () => {
   expect(infoPlist.UISupportedInterfaceOrientations).toEqual(["UIInterfaceOrientationPortrait"])
 })
 
+test("neither platform mirrors the English layout on a right-to-left phone", () => {
+  expect(manifest.application.supportsRtl).toBe("false")
+  expect(xcodeProject.getFirstProject().firstProject.knownRegions).toEqual(["en", "Base"])
+})
+
 test.each([
   ["BLUETOOTH_SCAN", "NSBluetoothAlwaysUsageDescription"],
   ["BLUETOOTH_CONNECT", "NSBluetoothPeripheralUsageDescription"],
