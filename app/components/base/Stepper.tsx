@@ -5,7 +5,9 @@ import { StyleSheet } from "react-native"
 import { translate } from "app/i18n/translate"
 
 import { announceMessage } from "./announcements"
+import { Icon } from "./Icon"
 import { IconButton } from "./IconButton"
+import type { IconName } from "./icons"
 import { Row } from "./Row"
 import { Stack } from "./Stack"
 import { Text } from "./Text"
@@ -13,6 +15,7 @@ import { Text } from "./Text"
 interface StepperProps {
   label: string
   subtitle?: string
+  icon: IconName
   value: number
   min: number
   max: number
@@ -26,6 +29,7 @@ interface StepperProps {
 export function Stepper({
   label,
   subtitle,
+  icon,
   value,
   min,
   max,
@@ -42,14 +46,17 @@ export function Stepper({
 
   return (
     <Row canWrap paddingX="lg" paddingY="sm">
-      <Stack gap="xxs" style={styles.texts}>
-        <Text>{label}</Text>
-        {subtitle ? (
-          <Text preset="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Stack>
+      <Row gap="md" style={styles.texts}>
+        <Icon name={icon} size={22} />
+        <Stack isFlexible gap="xxs">
+          <Text>{label}</Text>
+          {subtitle ? (
+            <Text preset="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+      </Row>
       <Row gap="xxs">
         <IconButton
           preset="tinted"
@@ -74,6 +81,6 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  texts: { flexGrow: 1, flexBasis: 120 },
+  texts: { flexGrow: 1, flexBasis: 150 },
   value: { minWidth: 52 },
 })
