@@ -55,7 +55,7 @@ test("a drop that cannot be stored puts the lock back and says so", async ({ pag
 test("a lock can be dragged at the end of 200 locks in 40 groups", async ({ page, preview }) => {
   await preview.open("large")
   await openGroupsTab(preview)
-  const hint = preview.app.getByText(/^Drag a lock by its handle/)
+  const hint = preview.app.getByText(/^Hold a lock to drag it/)
   await expect(async () => {
     await hint.scrollIntoViewIfNeeded()
     await expect(getGroupHeading(preview, "Van 40")).toBeInViewport({ timeout: 200 })

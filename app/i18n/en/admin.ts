@@ -37,6 +37,7 @@ export const admin = {
     delayMessage: "The time starts again at every unlock, and runs without your phone.",
     openingTime: "Opening time",
     openingTimeMessage: "How long the latch stays pulled back after an unlock.",
+    presets: "Common times",
     secondsLabel: "Time in seconds",
     secondsHint: "From {{min}} to {{max}} seconds",
     secondsError: "Enter a whole number from {{min}} to {{max}}.",
@@ -51,7 +52,7 @@ export const admin = {
       warning:
         "Every share of {{name}} ends, and other phones added with the user PIN need the new one. This phone keeps its access.",
       doneTitle: "User PIN changed",
-      done: "All shares have ended. Give the new PIN, or a new share, to anyone who still needs {{name}}.",
+      done: "All shares have ended. Give the new PIN, or a new share, to anyone who still needs this lock.",
     },
     admin: {
       title: "Change admin PIN",
@@ -88,7 +89,6 @@ export const admin = {
     lastUsed: "Last used {{time}}",
     neverUsed: "Not used yet",
     expires: "Ends {{time}}",
-    noExpiry: "No end date",
     revoke: "Revoke",
     revokeTitle: "Revoke {{label}}?",
     revokeConfirm: "Revoke access",

@@ -8,7 +8,7 @@ export const firmware = {
   current: {
     summary: "Up to date",
     title: "Up to date",
-    message: "{{name}} has the newest firmware in this app. New versions come with app updates.",
+    message: "This lock has the newest firmware in this app. New versions come with app updates.",
   },
   unsupported: {
     summary: "Not supported",

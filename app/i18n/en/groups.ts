@@ -3,7 +3,7 @@ export const groups = {
   groupCount: { one: "1 group", other: "{{count}} groups" },
   subgroupCount: { one: "1 subgroup", other: "{{count}} subgroups" },
   noLocks: "No locks",
-  hint: "Drag a lock by its handle, or tap it to choose a group.",
+  hint: "Hold a lock to drag it, or tap it to choose a group.",
   empty: {
     title: "No groups yet",
     action: "Create a group",

@@ -9,10 +9,10 @@ export const settings = {
     unavailableFootnote:
       "This phone has no screen lock. Set a passcode in the phone's settings, then come back to turn this on.",
   },
-  locksSection: "Battery and history",
+  batteryAndHistory: "Battery and history",
   threshold: {
-    title: "Low battery warning",
-    subtitle: "At or below this level",
+    title: "Low battery",
+    subtitle: "Warn at or below",
   },
   retention: {
     title: "Activity history",
@@ -32,8 +32,7 @@ export const settings = {
     label: "Your name",
     labelField: "Name",
     labelMessage: "People see this name on the locks you share and in each lock's activity.",
-    issued: "Shares I issued",
-    paste: "Paste a share link",
+    pendingCount: { one: "1 waiting to be revoked", other: "{{count}} waiting to be revoked" },
   },
   about: {
     section: "About",

@@ -4,7 +4,7 @@ import { shareLocks } from "./sharing/shareLocks"
 
 export const sharing = {
   moreNames: "{{names}} and {{count}} more",
-  noExpiry: "No expiry",
+  noExpiry: "No end date",
   ...shareLocks,
   import: importShare,
   issued: issuedShares,

@@ -1,16 +1,16 @@
 import type { ReactElement } from "react"
 
+import { AdminGate } from "app/components/admin/AdminGate"
+import { PushedScreen } from "app/components/layout/PushedScreen"
 import { BluetoothBanner } from "app/components/locks/BluetoothBanner"
 import { translate } from "app/i18n/translate"
 import type { RootScreenProps } from "app/navigators/routes"
 import { useRouteLock } from "app/navigators/useRouteLock"
 
 import { AccessSection } from "./AccessSection"
-import { AdminGate } from "./AdminGate"
 import { DeviceSection } from "./DeviceSection"
 import { LockingSection } from "./LockingSection"
 import { NameCard } from "./NameCard"
-import { PushedScreen } from "./PushedScreen"
 
 export function AdminScreen({ route }: RootScreenProps<"Admin">): ReactElement {
   const lock = useRouteLock(route.params.lockId)

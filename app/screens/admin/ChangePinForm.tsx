@@ -1,17 +1,17 @@
 import { observer } from "mobx-react-lite"
 import { type ReactElement, useRef } from "react"
-import type { TextInput } from "react-native"
+import { Keyboard, type TextInput } from "react-native"
 
 import { Banner } from "app/components/base/Banner"
 import { Button } from "app/components/base/Button"
 import { PinField } from "app/components/base/PinField"
+import { PushedScreen } from "app/components/layout/PushedScreen"
 import { BluetoothBanner } from "app/components/locks/BluetoothBanner"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import type { LockModel } from "app/models/locks/LockModel"
 import type { AccessLevel } from "core/transport/lockTypes"
 
-import { PushedScreen } from "./PushedScreen"
 import type { PinChange } from "./usePinChange"
 
 /** Valid, and shorter than recommended. */
@@ -31,9 +31,17 @@ export const ChangePinForm = observer(function ChangePinForm({
   const { bluetooth } = useAppStores()
   const repeatedPinInput = useRef<TextInput>(null)
   const { pin, repeatedPin, isPending } = change
+
+  function submitPins(): void {
+    // The iOS number pad stays open otherwise, and hides the error below the second field.
+    Keyboard.dismiss()
+    change.submit()
+  }
+
   return (
     <PushedScreen
       title={translate(`admin.changePin.${level}.title`)}
+      subtitle={lock.record.name}
       footer={
         <>
           {change.failure !== null && (
@@ -43,7 +51,7 @@ export const ChangePinForm = observer(function ChangePinForm({
             label={translate(isPending ? "admin.changePin.submitting" : "admin.changePin.submit")}
             isLoading={isPending}
             isDisabled={!bluetooth.isReady}
-            onPress={change.submit}
+            onPress={submitPins}
           />
         </>
       }
@@ -73,7 +81,7 @@ export const ChangePinForm = observer(function ChangePinForm({
         isDisabled={isPending}
         returnKeyType="done"
         onChangeText={(text) => change.setEntries({ repeatedPin: text })}
-        onSubmitEditing={change.submit}
+        onSubmitEditing={submitPins}
       />
     </PushedScreen>
   )

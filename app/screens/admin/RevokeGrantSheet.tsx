@@ -1,6 +1,7 @@
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
+import { getAdminErrorMessage } from "app/components/admin/getAdminErrorMessage"
 import { Banner } from "app/components/base/Banner"
 import { ConfirmationSheet } from "app/components/base/ConfirmationSheet"
 import { showToast } from "app/components/base/showToast"
@@ -9,7 +10,6 @@ import type { GrantListStore } from "app/models/admin/GrantListStore"
 import { useAsyncAction } from "app/utils/useAsyncAction"
 import type { Grant } from "core/transport/lockTypes"
 
-import { getAdminErrorMessage } from "./getAdminErrorMessage"
 import { getGrantLabel } from "./grantText"
 
 interface RevokeGrantSheetProps {

@@ -1,33 +1,21 @@
 import { type ReactElement, useState } from "react"
 
 import { Banner } from "app/components/base/Banner"
-import { Button } from "app/components/base/Button"
-import { Chip } from "app/components/base/Chip"
-import { ChipRow } from "app/components/base/ChipRow"
 import type { IconName } from "app/components/base/icons"
 import { ListRow } from "app/components/base/ListRow"
 import { Sheet } from "app/components/base/Sheet"
-import { TextField } from "app/components/base/TextField"
 import { formatSeconds } from "app/i18n/formatDuration"
-import { translate } from "app/i18n/translate"
 import type { AdminChangeOutcome } from "app/models/admin/AdminStore"
-import { parseSeconds, type SecondsRange } from "app/models/admin/parseSeconds"
 
+import { SecondsForm, type SecondsSetting } from "./SecondsForm"
 import { useSettingChange } from "./useSettingChange"
-
-interface SecondsSetting {
-  seconds: number
-  range: SecondsRange
-  /** Those outside `range` are not offered. */
-  presets: number[]
-  onSave: (seconds: number) => Promise<AdminChangeOutcome>
-}
 
 interface SecondsRowProps extends SecondsSetting {
   icon: IconName
   title: string
   message: string
   isDisabled: boolean
+  onSave: (seconds: number) => Promise<AdminChangeOutcome>
 }
 
 /** A duration that the lock stores, and the sheet that changes it. */
@@ -67,59 +55,6 @@ export function SecondsRow({
           onSubmit={(seconds) => change.save(() => onSave(seconds))}
         />
       </Sheet>
-    </>
-  )
-}
-
-interface SecondsFormProps extends Omit<SecondsSetting, "onSave"> {
-  isPending: boolean
-  onSubmit: (seconds: number) => void
-}
-
-function SecondsForm({
-  seconds,
-  range,
-  presets,
-  isPending,
-  onSubmit,
-}: SecondsFormProps): ReactElement {
-  const [text, setText] = useState(String(seconds))
-  const [wasSubmitted, setWasSubmitted] = useState(false)
-  const typedSeconds = parseSeconds(text, range)
-  const isInvalid = wasSubmitted && typedSeconds === null
-
-  function submitSeconds(): void {
-    setWasSubmitted(true)
-    if (typedSeconds !== null) onSubmit(typedSeconds)
-  }
-
-  return (
-    <>
-      <ChipRow>
-        {presets
-          .filter((preset) => preset >= range.min && preset <= range.max)
-          .map((preset) => (
-            <Chip
-              key={preset}
-              role="radio"
-              label={formatSeconds(preset)}
-              isSelected={preset === typedSeconds}
-              onPress={() => setText(String(preset))}
-            />
-          ))}
-      </ChipRow>
-      <TextField
-        label={translate("admin.locking.secondsLabel")}
-        value={text}
-        hint={translate("admin.locking.secondsHint", { ...range })}
-        error={isInvalid ? translate("admin.locking.secondsError", { ...range }) : null}
-        inputMode="numeric"
-        selectTextOnFocus
-        submitBehavior="submit"
-        onChangeText={setText}
-        onSubmitEditing={submitSeconds}
-      />
-      <Button label={translate("common.save")} isLoading={isPending} onPress={submitSeconds} />
     </>
   )
 }

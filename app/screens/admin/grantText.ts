@@ -21,7 +21,7 @@ export function getGrantDetails(
   }
   const expiry =
     expiresAt === null
-      ? translate("admin.grants.noExpiry")
+      ? translate("sharing.noExpiry")
       : translate("admin.grants.expires", { time: formatDateTime(expiresAt) })
   return issuer ? [getIssuerText(issuer), lastUse, expiry] : [lastUse, expiry]
 }

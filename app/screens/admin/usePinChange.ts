@@ -1,5 +1,6 @@
 import { useState } from "react"
 
+import { getAdminErrorMessage } from "app/components/admin/getAdminErrorMessage"
 import { translate } from "app/i18n/translate"
 import type { AdminChangeOutcome } from "app/models/admin/AdminStore"
 import { useAppStores } from "app/models/AppContext"
@@ -9,8 +10,6 @@ import { isLockError } from "core/transport/LockError"
 import type { AccessLevel } from "core/transport/lockTypes"
 import { InputError } from "core/validation/InputError"
 import { parsePin } from "core/validation/parsePin"
-
-import { getAdminErrorMessage } from "./getAdminErrorMessage"
 
 type PinEntries = Record<"pin" | "repeatedPin", string>
 

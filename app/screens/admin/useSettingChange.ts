@@ -1,11 +1,10 @@
 import { useState } from "react"
 
+import { getAdminErrorMessage } from "app/components/admin/getAdminErrorMessage"
 import { showToast } from "app/components/base/showToast"
 import { translate } from "app/i18n/translate"
 import type { AdminChangeOutcome } from "app/models/admin/AdminStore"
 import { useAsyncAction } from "app/utils/useAsyncAction"
-
-import { getAdminErrorMessage } from "./getAdminErrorMessage"
 
 interface SettingChange {
   isPending: boolean

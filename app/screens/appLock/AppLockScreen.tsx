@@ -1,6 +1,7 @@
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
+import { useAnnouncement } from "app/components/base/announcements"
 import { Banner } from "app/components/base/Banner"
 import { Button } from "app/components/base/Button"
 import { EmptyState } from "app/components/base/EmptyState"
@@ -13,6 +14,10 @@ import { useAppStores } from "app/models/AppContext"
 export const AppLockScreen = observer(function AppLockScreen(): ReactElement {
   const { appLock } = useAppStores()
   const { failure } = appLock
+  const textKey = failure ? (`appLock.failure.${failure}` as const) : "appLock"
+  const title = translate(`${textKey}.title`)
+  const message = translate(`${textKey}.message`)
+  useAnnouncement(failure && `${title}. ${message}`)
   return (
     <Screen
       footer={
@@ -24,19 +29,11 @@ export const AppLockScreen = observer(function AppLockScreen(): ReactElement {
         />
       }
     >
-      <EmptyState
-        illustration={<ShieldIllustration />}
-        title={translate("appLock.title")}
-        message={failure ? undefined : translate("appLock.message")}
-      />
-      {appLock.isPromptStalled && <Banner tone="neutral" message={translate("appLock.stalled")} />}
-      {failure && (
-        <Banner
-          tone={failure === "cancelled" ? "unlocked" : "error"}
-          title={translate(`appLock.failure.${failure}.title`)}
-          message={translate(`appLock.failure.${failure}.message`)}
-        />
-      )}
+      <EmptyState illustration={<ShieldIllustration />} title={title} message={message}>
+        {appLock.isPromptStalled && (
+          <Banner tone="neutral" message={translate("appLock.stalled")} />
+        )}
+      </EmptyState>
     </Screen>
   )
 })

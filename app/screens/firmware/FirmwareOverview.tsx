@@ -6,13 +6,13 @@ import { Button } from "app/components/base/Button"
 import { Card } from "app/components/base/Card"
 import type { IconName } from "app/components/base/icons"
 import { ListRow } from "app/components/base/ListRow"
+import { PushedScreen } from "app/components/layout/PushedScreen"
+import { ScreenIntro } from "app/components/layout/ScreenIntro"
 import { BluetoothBanner } from "app/components/locks/BluetoothBanner"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import type { FirmwareAvailability, FirmwareRefusal } from "app/models/firmware/FirmwareStore"
 import type { LockModel } from "app/models/locks/LockModel"
-import { PushedScreen } from "app/screens/admin/PushedScreen"
-import { ScreenIntro } from "app/screens/admin/ScreenIntro"
 import { MIN_UPDATE_BATTERY } from "core/firmware/firmwareRules"
 
 import { UpdateChecks } from "./UpdateChecks"
@@ -57,13 +57,13 @@ export const FirmwareOverview = observer(function FirmwareOverview({
     </>
   )
   return (
-    <PushedScreen title={translate("firmware.title")} footer={footer}>
+    <PushedScreen title={translate("firmware.title")} subtitle={name} footer={footer}>
       <BluetoothBanner />
       <ScreenIntro
         icon={AVAILABILITY_ICONS[availability]}
         tone={availability === "unsupported" ? "neutral" : "primary"}
         title={translate(`firmware.${availability}.title`)}
-        message={translate(`firmware.${availability}.message`, { name, model })}
+        message={translate(`firmware.${availability}.message`, { model })}
       />
       <Card>
         <ListRow title={translate("firmware.currentVersion")} value={lock.record.firmware ?? ""} />

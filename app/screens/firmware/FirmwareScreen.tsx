@@ -1,10 +1,10 @@
 import { observer } from "mobx-react-lite"
 import { type ReactElement, useEffect, useState } from "react"
 
+import { AdminGate } from "app/components/admin/AdminGate"
 import { useAppStores } from "app/models/AppContext"
 import type { RootScreenProps } from "app/navigators/routes"
 import { useRouteLock } from "app/navigators/useRouteLock"
-import { AdminGate } from "app/screens/admin/AdminGate"
 
 import { FirmwareOverview } from "./FirmwareOverview"
 import { UpdateOutcome } from "./UpdateOutcome"

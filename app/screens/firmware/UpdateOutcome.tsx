@@ -1,15 +1,15 @@
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
+import { getAdminErrorMessage } from "app/components/admin/getAdminErrorMessage"
 import { Button } from "app/components/base/Button"
+import { OutcomeView } from "app/components/layout/OutcomeView"
+import { PushedScreen } from "app/components/layout/PushedScreen"
 import { BluetoothBanner } from "app/components/locks/BluetoothBanner"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import type { FirmwareUpdate } from "app/models/firmware/FirmwareUpdate"
 import { useRootNavigation } from "app/navigators/routes"
-import { getAdminErrorMessage } from "app/screens/admin/getAdminErrorMessage"
-import { OutcomeView } from "app/screens/admin/OutcomeView"
-import { PushedScreen } from "app/screens/admin/PushedScreen"
 
 interface UpdateOutcomeProps {
   update: FirmwareUpdate
@@ -38,7 +38,7 @@ export const UpdateOutcome = observer(function UpdateOutcome({
       />
     )
   return (
-    <PushedScreen title={translate("firmware.title")} footer={footer}>
+    <PushedScreen title={translate("firmware.title")} subtitle={lock.record.name} footer={footer}>
       <BluetoothBanner />
       {phase === "succeeded" && (
         <OutcomeView

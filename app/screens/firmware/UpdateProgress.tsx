@@ -14,9 +14,9 @@ import { Spinner } from "app/components/base/Spinner"
 import { Stack } from "app/components/base/Stack"
 import { Text } from "app/components/base/Text"
 import { FirmwareIllustration } from "app/components/illustrations/FirmwareIllustration"
+import { PushedScreen } from "app/components/layout/PushedScreen"
 import { translate } from "app/i18n/translate"
 import { type FirmwareUpdate, RUNNING_PHASES } from "app/models/firmware/FirmwareUpdate"
-import { PushedScreen } from "app/screens/admin/PushedScreen"
 
 /** Shown only while `update` runs, and keeps the user on the screen for that long. */
 export const UpdateProgress = observer(function UpdateProgress({
@@ -28,7 +28,7 @@ export const UpdateProgress = observer(function UpdateProgress({
   usePreventRemove(true, () => setIsLeaveNoticeOpen(true))
   const activeIndex = RUNNING_PHASES.findIndex((phase) => phase === update.phase)
   return (
-    <PushedScreen title={translate("firmware.title")}>
+    <PushedScreen title={translate("firmware.title")} subtitle={update.lock.record.name}>
       <EmptyState
         illustration={<FirmwareIllustration />}
         title={translate("firmware.progress.title", { version: update.image.version })}

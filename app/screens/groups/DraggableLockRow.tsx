@@ -15,6 +15,12 @@ import { sizes, spacing } from "app/theme/spacing"
 
 import { getIndentStyle } from "./getIndentStyle"
 
+/**
+ * A drag must start while the finger is down. After `onPressIn` a tap may already have ended, and
+ * the list would then drag the row with the next scroll gesture.
+ */
+const DRAG_DELAY_MS = 200
+
 interface DraggableLockRowProps {
   row: LockRow
   onMove: (lock: LockModel) => void
@@ -30,52 +36,40 @@ export const DraggableLockRow = observer(function DraggableLockRow({
   return (
     <View style={getIndentStyle(depth)}>
       <CardSegment isFirst={false} isLast={isLast}>
-        <View style={styles.row}>
-          {/* Screen readers and keyboards use the row's button instead of the handle. */}
-          <Touchable
-            aria-hidden
-            tabIndex={-1}
-            testID={`drag-handle:${name}`}
-            style={styles.handle}
-            onPressIn={() => {
-              haptics.trigger("selection")
-              startDrag()
-            }}
-          >
+        <Touchable
+          feedback="highlight"
+          aria-label={translate("groups.moveLockLabel", { name })}
+          style={styles.row}
+          onPress={() => onMove(lock)}
+          delayLongPress={DRAG_DELAY_MS}
+          onLongPress={() => {
+            haptics.trigger("selection")
+            startDrag()
+          }}
+        >
+          <View testID={`drag-handle:${name}`} style={styles.handle}>
             <Icon name="dots-six-vertical" color="textSecondary" />
-          </Touchable>
-          <Touchable
-            aria-label={translate("groups.moveLockLabel", { name })}
-            style={styles.body}
-            onPress={() => onMove(lock)}
-          >
-            <Text style={styles.name}>{name}</Text>
-            <Text preset="labelStrong" color="primary">
-              {translate("groups.moveLock")}
-            </Text>
-          </Touchable>
-        </View>
+          </View>
+          <Text style={styles.name}>{name}</Text>
+          <Text preset="labelStrong" color="primary">
+            {translate("groups.moveLock")}
+          </Text>
+        </Touchable>
       </CardSegment>
     </View>
   )
 })
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", minHeight: sizes.control },
-  // The handle is centred under the heading's tile, and the name starts under its title.
-  handle: {
-    width: sizes.tallRow,
-    paddingLeft: spacing.xs,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-  body: {
-    flex: 1,
+  row: {
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-    paddingRight: spacing.lg,
   },
+  // As wide as the heading's tile, so that the name starts under the heading's title.
+  handle: { width: 42, alignItems: "center" },
   name: { flex: 1 },
 })

@@ -4,11 +4,10 @@ import type { ReactElement } from "react"
 import { Banner } from "app/components/base/Banner"
 import { Button } from "app/components/base/Button"
 import { Card } from "app/components/base/Card"
-import { Header } from "app/components/base/Header"
 import { ListRow } from "app/components/base/ListRow"
-import { Screen } from "app/components/base/Screen"
 import { Section } from "app/components/base/Section"
 import { showToast } from "app/components/base/showToast"
+import { PushedScreen } from "app/components/layout/PushedScreen"
 import { translate } from "app/i18n/translate"
 import type { ImportDraft } from "app/models/sharing/ImportDraft"
 import { useRootNavigation } from "app/navigators/routes"
@@ -39,18 +38,10 @@ export const ImportReview = observer(function ImportReview({
   }
 
   return (
-    <Screen
-      header={
-        <Header
-          title={translate("sharing.import.title", { count: payloads.length })}
-          onBack={() => navigation.goBack()}
-        />
-      }
+    <PushedScreen
+      title={translate("sharing.import.title", { count: payloads.length })}
       footer={
         <>
-          {draft.replacesPinAccess && (
-            <Banner tone="unlocked" message={translate("sharing.import.pinAccessWarning")} />
-          )}
           {submission.errorMessage ? (
             <Banner message={submission.errorMessage} onDismiss={submission.clearError} />
           ) : null}
@@ -74,6 +65,6 @@ export const ImportReview = observer(function ImportReview({
           </Card>
         </Section>
       )}
-    </Screen>
+    </PushedScreen>
   )
 })

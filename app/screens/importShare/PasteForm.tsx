@@ -4,18 +4,14 @@ import { Keyboard } from "react-native"
 
 import { Banner } from "app/components/base/Banner"
 import { Button } from "app/components/base/Button"
-import { Header } from "app/components/base/Header"
-import { IconTile } from "app/components/base/IconTile"
-import { Screen } from "app/components/base/Screen"
-import { Stack } from "app/components/base/Stack"
-import { Text } from "app/components/base/Text"
 import { TextField } from "app/components/base/TextField"
 import { DiscardGuard } from "app/components/forms/DiscardGuard"
+import { PushedScreen } from "app/components/layout/PushedScreen"
+import { ScreenIntro } from "app/components/layout/ScreenIntro"
 import { getErrorMessage } from "app/i18n/getErrorMessage"
 import { translate } from "app/i18n/translate"
 import { useAppServices } from "app/models/AppContext"
 import type { ImportFlow } from "app/models/sharing/ImportFlow"
-import { useRootNavigation } from "app/navigators/routes"
 import { useAsyncAction } from "app/utils/useAsyncAction"
 
 interface PasteFormProps {
@@ -28,7 +24,6 @@ export const PasteForm = observer(function PasteForm({
   flow,
   error,
 }: PasteFormProps): ReactElement {
-  const navigation = useRootNavigation()
   const { clipboard } = useAppServices()
   const paste = useAsyncAction()
   const hasText = flow.text.trim() !== ""
@@ -40,10 +35,8 @@ export const PasteForm = observer(function PasteForm({
   }
 
   return (
-    <Screen
-      header={
-        <Header title={translate("sharing.import.pasteTitle")} onBack={() => navigation.goBack()} />
-      }
+    <PushedScreen
+      title={translate("sharing.import.pasteTitle")}
       footer={
         <Button
           label={translate("sharing.import.continue")}
@@ -52,12 +45,11 @@ export const PasteForm = observer(function PasteForm({
         />
       }
     >
-      <Stack align="center" gap="md" paddingX="lg">
-        <IconTile icon="link" tone="primary" shape="circle" size={64} />
-        <Text preset="callout" color="textSecondary" align="center">
-          {translate("sharing.import.pasteMessage")}
-        </Text>
-      </Stack>
+      <ScreenIntro
+        icon="link"
+        title={translate("sharing.import.pasteHeading")}
+        message={translate("sharing.import.pasteMessage")}
+      />
       {paste.errorMessage ? (
         <Banner message={paste.errorMessage} onDismiss={paste.clearError} />
       ) : null}
@@ -79,6 +71,6 @@ export const PasteForm = observer(function PasteForm({
         autoCorrect={false}
       />
       <DiscardGuard hasInput={hasText} />
-    </Screen>
+    </PushedScreen>
   )
 })

@@ -1,6 +1,7 @@
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
+import { Banner } from "app/components/base/Banner"
 import { Card } from "app/components/base/Card"
 import { Section } from "app/components/base/Section"
 import { ToggleRow } from "app/components/base/ToggleRow"
@@ -28,6 +29,9 @@ export const PresentLocks = observer(function PresentLocks({
           />
         ))}
       </Card>
+      {draft.replacesPinAccess && (
+        <Banner tone="unlocked" message={translate("sharing.import.pinAccessWarning")} />
+      )}
     </Section>
   )
 })

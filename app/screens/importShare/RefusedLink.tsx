@@ -1,11 +1,8 @@
 import type { ReactElement } from "react"
 
-import { useAnnouncement } from "app/components/base/announcements"
 import { Button } from "app/components/base/Button"
-import { EmptyState } from "app/components/base/EmptyState"
-import { Header } from "app/components/base/Header"
-import { Screen } from "app/components/base/Screen"
-import { ErrorIllustration } from "app/components/illustrations/ErrorIllustration"
+import { OutcomeView } from "app/components/layout/OutcomeView"
+import { PushedScreen } from "app/components/layout/PushedScreen"
 import { getErrorMessage } from "app/i18n/getErrorMessage"
 import { translate } from "app/i18n/translate"
 import { useRootNavigation } from "app/navigators/routes"
@@ -20,20 +17,17 @@ export function RefusedLink({ error, onPaste }: RefusedLinkProps): ReactElement 
   const navigation = useRootNavigation()
   const errorMessage = getErrorMessage(error)
   const isExpired = isLockError(error, "share_expired")
-  const goBack = (): void => navigation.goBack()
-  useAnnouncement(errorMessage)
   return (
-    <Screen
-      header={<Header title={translate("sharing.import.title", { count: 1 })} onBack={goBack} />}
-    >
-      <EmptyState
-        illustration={<ErrorIllustration />}
+    <PushedScreen title={translate("sharing.import.title", { count: 1 })}>
+      <OutcomeView
+        icon={isExpired ? "timer-fill" : "warning-fill"}
+        tone="error"
         title={isExpired ? errorMessage : translate("sharing.import.refusedTitle")}
         message={isExpired ? translate("sharing.import.expiredMessage") : errorMessage}
       >
-        <Button label={translate("common.close")} onPress={goBack} />
+        <Button label={translate("common.close")} onPress={() => navigation.goBack()} />
         <Button preset="plain" label={translate("sharing.import.pasteTitle")} onPress={onPaste} />
-      </EmptyState>
-    </Screen>
+      </OutcomeView>
+    </PushedScreen>
   )
 }

@@ -2,10 +2,8 @@ import type { ReactElement } from "react"
 
 import { useAnnouncement } from "app/components/base/announcements"
 import { Card } from "app/components/base/Card"
-import { IconTile } from "app/components/base/IconTile"
 import { ListRow } from "app/components/base/ListRow"
-import { Stack } from "app/components/base/Stack"
-import { Text } from "app/components/base/Text"
+import { ScreenIntro } from "app/components/layout/ScreenIntro"
 import { translate } from "app/i18n/translate"
 import { useDateFormats } from "app/i18n/useDateFormats"
 import type { ImportDraft } from "app/models/sharing/ImportDraft"
@@ -19,17 +17,7 @@ export function ShareSummary({ draft }: { draft: ImportDraft }): ReactElement {
   useAnnouncement(`${title}. ${sharedBy}`)
   return (
     <>
-      <Stack align="center" gap="md" padding="sm">
-        <IconTile icon="key-fill" tone="primary" shape="circle" size={80} />
-        <Stack gap="xs">
-          <Text role="heading" preset="title" align="center">
-            {title}
-          </Text>
-          <Text preset="callout" color="textSecondary" align="center">
-            {sharedBy}
-          </Text>
-        </Stack>
-      </Stack>
+      <ScreenIntro icon="key-fill" title={title} message={sharedBy} />
       <Card>
         <ListRow
           icon="user"
@@ -39,7 +27,7 @@ export function ShareSummary({ draft }: { draft: ImportDraft }): ReactElement {
         <ListRow
           icon="clock"
           title={translate("sharing.import.ends")}
-          value={expiresAt === null ? translate("sharing.noExpiry") : formatDateTime(expiresAt)}
+          value={expiresAt === null ? translate("sharing.form.never") : formatDateTime(expiresAt)}
         />
       </Card>
     </>

@@ -2,9 +2,8 @@ import partition from "lodash/partition"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
-import { Header } from "app/components/base/Header"
-import { Screen } from "app/components/base/Screen"
 import { Text } from "app/components/base/Text"
+import { PushedScreen } from "app/components/layout/PushedScreen"
 import { BluetoothBanner } from "app/components/locks/BluetoothBanner"
 import { translate } from "app/i18n/translate"
 import { useDateFormats } from "app/i18n/useDateFormats"
@@ -24,13 +23,12 @@ export const IssuedShareDetailScreen = observer(function IssuedShareDetailScreen
 }: RootScreenProps<"IssuedShareDetail">): ReactElement {
   const { issuedShares } = useAppStores()
   const { formatDateTime } = useDateFormats()
-  const goBack = (): void => navigation.goBack()
-  const header = <Header title={translate("sharing.issued.detailTitle")} onBack={goBack} />
+  const title = translate("sharing.issued.detailTitle")
 
   const share = issuedShares.findById(route.params.issuedShareId)
   if (!share) {
     // The share was just removed, and the screen is closing.
-    return <Screen header={header} />
+    return <PushedScreen title={title} />
   }
 
   const state = issuedShares.getState(share)
@@ -40,10 +38,16 @@ export const IssuedShareDetailScreen = observer(function IssuedShareDetailScreen
   if (state.status === "active") {
     footer = <RevokeButton share={share} />
   } else if (!isPending) {
-    footer = <RemoveButton share={share} hasEnded={liveLocks.length === 0} onRemoved={goBack} />
+    footer = (
+      <RemoveButton
+        share={share}
+        hasEnded={liveLocks.length === 0}
+        onRemoved={() => navigation.goBack()}
+      />
+    )
   }
   return (
-    <Screen header={header} footer={footer}>
+    <PushedScreen title={title} footer={footer}>
       <ShareOverview share={share} state={state} />
       {isPending && <BluetoothBanner />}
       <NotRevocableBanner locks={state.locks} />
@@ -59,6 +63,6 @@ export const IssuedShareDetailScreen = observer(function IssuedShareDetailScreen
       <Text preset="caption" color="textSecondary" align="center">
         {translate("sharing.issued.created", { time: formatDateTime(share.createdAt) })}
       </Text>
-    </Screen>
+    </PushedScreen>
   )
 })

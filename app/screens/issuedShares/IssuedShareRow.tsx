@@ -8,12 +8,11 @@ import { Row } from "app/components/base/Row"
 import { Stack } from "app/components/base/Stack"
 import { Text } from "app/components/base/Text"
 import { Touchable } from "app/components/base/Touchable"
-import { translate } from "app/i18n/translate"
 import { useDateFormats } from "app/i18n/useDateFormats"
 import { useAppStores } from "app/models/AppContext"
 import type { IssuedShare } from "core/sharing/issuedShare"
 
-import { formatShareStatus, formatShareTerms, STATUS_STYLES } from "./shareStatus"
+import { formatRecipient, formatShareStatus, formatShareTerms, STATUS_STYLES } from "./shareStatus"
 
 interface IssuedShareRowProps {
   share: IssuedShare
@@ -26,7 +25,7 @@ export const IssuedShareRow = observer(function IssuedShareRow({
 }: IssuedShareRowProps): ReactElement {
   const state = useAppStores().issuedShares.getState(share)
   const { icon, tone } = STATUS_STYLES[state.status]
-  const recipient = share.recipient ?? translate("sharing.issued.noRecipient")
+  const recipient = formatRecipient(share)
   const terms = formatShareTerms(share, state, useDateFormats())
   const status = formatShareStatus(state)
   return (

@@ -1,32 +1,28 @@
-import { FlashList } from "@shopify/flash-list"
+import partition from "lodash/partition"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
-import { StyleSheet } from "react-native"
 
 import { Button } from "app/components/base/Button"
-import { CardSegment } from "app/components/base/CardSegment"
 import { EmptyState } from "app/components/base/EmptyState"
-import { Header } from "app/components/base/Header"
-import { Screen } from "app/components/base/Screen"
 import { SharesIllustration } from "app/components/illustrations/SharesIllustration"
+import { PushedScreen } from "app/components/layout/PushedScreen"
+import { SectionedCardList } from "app/components/layout/SectionedCardList"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import type { RootScreenProps } from "app/navigators/routes"
-import { spacing } from "app/theme/spacing"
+import { hasAccessEnded } from "core/sharing/issuedShare"
 
 import { IssuedShareRow } from "./IssuedShareRow"
 
 export const IssuedSharesScreen = observer(function IssuedSharesScreen({
   navigation,
 }: RootScreenProps<"IssuedShares">): ReactElement {
-  const shares = useAppStores().issuedShares.all
-  const header = (
-    <Header title={translate("sharing.issued.title")} onBack={() => navigation.goBack()} />
-  )
+  const { issuedShares } = useAppStores()
+  const title = translate("sharing.issued.title")
 
-  if (shares.length === 0) {
+  if (issuedShares.all.length === 0) {
     return (
-      <Screen header={header}>
+      <PushedScreen title={title}>
         <EmptyState
           illustration={<SharesIllustration />}
           title={translate("sharing.issued.emptyTitle")}
@@ -37,28 +33,34 @@ export const IssuedSharesScreen = observer(function IssuedSharesScreen({
             onPress={() => navigation.popTo("Tabs", { screen: "Locks" })}
           />
         </EmptyState>
-      </Screen>
+      </PushedScreen>
     )
   }
+
+  const [endedShares, liveShares] = partition(issuedShares.all, (share) =>
+    hasAccessEnded(issuedShares.getState(share).status),
+  )
   return (
-    <Screen preset="fixed" header={header}>
-      <FlashList
-        data={shares}
-        keyExtractor={({ id }) => id}
-        contentContainerStyle={styles.list}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === shares.length - 1}>
-            <IssuedShareRow
-              share={item}
-              onPress={() => navigation.navigate("IssuedShareDetail", { issuedShareId: item.id })}
-            />
-          </CardSegment>
+    <PushedScreen preset="fixed" title={title}>
+      <SectionedCardList
+        sections={[
+          {
+            title: translate("sharing.issued.liveShares", { count: liveShares.length }),
+            items: liveShares,
+          },
+          {
+            title: translate("sharing.issued.endedShares", { count: endedShares.length }),
+            items: endedShares,
+          },
+        ]}
+        getKey={(share) => share.id}
+        renderItem={(share) => (
+          <IssuedShareRow
+            share={share}
+            onPress={() => navigation.navigate("IssuedShareDetail", { issuedShareId: share.id })}
+          />
         )}
       />
-    </Screen>
+    </PushedScreen>
   )
-})
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xl },
 })

@@ -3,16 +3,16 @@ import type { ReactElement } from "react"
 import { useAnnouncement } from "app/components/base/announcements"
 import { Badge } from "app/components/base/Badge"
 import { Card } from "app/components/base/Card"
-import { IconTile } from "app/components/base/IconTile"
 import { ProgressBar } from "app/components/base/ProgressBar"
 import { Stack } from "app/components/base/Stack"
 import { Text } from "app/components/base/Text"
+import { ScreenIntro } from "app/components/layout/ScreenIntro"
 import { translate } from "app/i18n/translate"
 import { useDateFormats } from "app/i18n/useDateFormats"
 import type { ShareState } from "app/models/sharing/IssuedShareStore"
 import { hasAccessEnded, type IssuedShare } from "core/sharing/issuedShare"
 
-import { formatShareStatus, formatShareTerms, STATUS_STYLES } from "./shareStatus"
+import { formatRecipient, formatShareStatus, formatShareTerms, STATUS_STYLES } from "./shareStatus"
 
 interface ShareOverviewProps {
   share: IssuedShare
@@ -29,16 +29,13 @@ export function ShareOverview({ share, state }: ShareOverviewProps): ReactElemen
   useAnnouncement(statusText)
   return (
     <>
-      <Stack align="center" gap="md" padding="sm">
-        <IconTile icon={icon} tone={tone} shape="circle" size={80} />
-        <Stack gap="xs">
-          <Text role="heading" preset="title" align="center">
-            {share.recipient ?? translate("sharing.issued.noRecipient")}
-          </Text>
-          <Text preset="callout" color="textSecondary" align="center">
-            {formatShareTerms(share, state, dateFormats)}
-          </Text>
-        </Stack>
+      <Stack align="center">
+        <ScreenIntro
+          icon={icon}
+          tone={tone}
+          title={formatRecipient(share)}
+          message={formatShareTerms(share, state, dateFormats)}
+        />
         {!isPending && <Badge label={statusText} tone={tone} />}
       </Stack>
       {isPending && (

@@ -15,6 +15,10 @@ export const STATUS_STYLES: Record<SharedLockStatus, { icon: IconName; tone: Ton
   ended_by_pin_change: { icon: "password", tone: "neutral" },
 }
 
+export function formatRecipient({ recipient }: IssuedShare): string {
+  return recipient ?? translate("sharing.issued.noRecipient")
+}
+
 /** The share's locks and its expiry. */
 export function formatShareTerms(
   { groupName, expiresAt }: IssuedShare,

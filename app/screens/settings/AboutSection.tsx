@@ -15,12 +15,18 @@ export function AboutSection(): ReactElement {
     <Section title={translate("settings.about.section")}>
       <Card>
         <ListRow
+          icon="info"
           title={translate("settings.about.version")}
           value={translate("settings.about.versionValue", { appVersion, buildNumber })}
         />
-        <ListRow title={translate("settings.about.device")} value={deviceModel} />
-        <ListRow title={translate("settings.about.system")} value={operatingSystem} />
         <ListRow
+          icon="device-mobile"
+          title={translate("settings.about.device")}
+          value={deviceModel}
+        />
+        <ListRow icon="cpu" title={translate("settings.about.system")} value={operatingSystem} />
+        <ListRow
+          icon="file-text"
           title={translate("settings.licenses.title")}
           onPress={() => navigation.navigate("Licenses")}
         />

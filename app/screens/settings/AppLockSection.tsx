@@ -37,6 +37,7 @@ export const AppLockSection = observer(function AppLockSection(): ReactElement {
     >
       <Card>
         <ToggleRow
+          icon="fingerprint"
           title={translate("settings.appLock.title")}
           subtitle={translate(`settings.appLock.${isAvailable ? "subtitle" : "unavailable"}`)}
           isOn={appLock.isEnabled}

@@ -22,10 +22,11 @@ export const BatteryAndHistorySection = observer(function BatteryAndHistorySecti
   const [isRetentionOpen, setIsRetentionOpen] = useState(false)
   const limit = settings.values.activityRetention.toLocaleString()
   return (
-    <Section title={translate("settings.locksSection")}>
+    <Section title={translate("settings.batteryAndHistory")}>
       <Card>
         <Stepper
           {...LOW_BATTERY_THRESHOLD_RANGE}
+          icon="battery-warning"
           label={translate("settings.threshold.title")}
           subtitle={translate("settings.threshold.subtitle")}
           step={THRESHOLD_STEP}
@@ -34,6 +35,7 @@ export const BatteryAndHistorySection = observer(function BatteryAndHistorySecti
           onChange={(value) => void threshold.setValue(value)}
         />
         <ListRow
+          icon="clock-counter-clockwise"
           title={translate("settings.retention.title")}
           subtitle={translate("settings.retention.subtitle", { limit })}
           onPress={() => setIsRetentionOpen(true)}

@@ -77,7 +77,7 @@ describe("the low-battery threshold", () => {
   it("keeps every step of taps that outrun the writes", async () => {
     await openSettings()
     for (let tapCount = 0; tapCount < 3; tapCount += 1) {
-      fireEvent.press(screen.getByRole("button", { name: "Increase Low battery warning" }))
+      fireEvent.press(screen.getByRole("button", { name: "Increase Low battery" }))
     }
     await advanceAppTime(0)
     expect(readStoredData(SETTINGS_KEY).lowBatteryThreshold).toBe(35)
@@ -86,7 +86,7 @@ describe("the low-battery threshold", () => {
   it("returns to the stored value and says so after a failed write", async () => {
     await openSettings()
     site.phone.keyValueStorage.faults.failAll("write")
-    await press("Decrease Low battery warning")
+    await press("Decrease Low battery")
     expect(screen.getByText("20%")).toBeVisible()
     expect(screen.getByText(/^Couldn't save/)).toBeVisible()
   })

@@ -10,9 +10,12 @@ import { useAppStores } from "app/models/AppContext"
 import { useRootNavigation } from "app/navigators/routes"
 
 export const SharingSection = observer(function SharingSection(): ReactElement {
-  const { settings } = useAppStores()
+  const { issuedShares, settings } = useAppStores()
   const navigation = useRootNavigation()
   const [isLabelOpen, setIsLabelOpen] = useState(false)
+  const pendingCount = issuedShares.all.filter(
+    (share) => issuedShares.getState(share).status === "revocation_pending",
+  ).length
   return (
     <Section title={translate("settings.sharing.section")}>
       <Card>
@@ -24,12 +27,17 @@ export const SharingSection = observer(function SharingSection(): ReactElement {
         />
         <ListRow
           icon="share-network"
-          title={translate("settings.sharing.issued")}
+          title={translate("sharing.issued.title")}
+          subtitle={
+            pendingCount > 0
+              ? translate("settings.sharing.pendingCount", { count: pendingCount })
+              : undefined
+          }
           onPress={() => navigation.navigate("IssuedShares")}
         />
         <ListRow
           icon="clipboard-text"
-          title={translate("settings.sharing.paste")}
+          title={translate("sharing.import.pasteTitle")}
           onPress={() => navigation.navigate("ImportShare")}
         />
       </Card>

@@ -3,9 +3,8 @@ import type { ReactElement } from "react"
 
 import { Button } from "app/components/base/Button"
 import { EmptyState } from "app/components/base/EmptyState"
-import { Header } from "app/components/base/Header"
-import { Screen } from "app/components/base/Screen"
 import { ShieldIllustration } from "app/components/illustrations/ShieldIllustration"
+import { PushedScreen } from "app/components/layout/PushedScreen"
 import { translate } from "app/i18n/translate"
 import type { LockModel } from "app/models/locks/LockModel"
 import { useRootNavigation } from "app/navigators/routes"
@@ -19,9 +18,8 @@ export const NothingToShare = observer(function NothingToShare({
 }): ReactElement {
   const navigation = useRootNavigation()
   const count = excludedLocks.length
-  const goBack = (): void => navigation.goBack()
   return (
-    <Screen header={<Header title={translate("sharing.form.title", { count })} onBack={goBack} />}>
+    <PushedScreen title={translate("sharing.form.title", { count })}>
       <EmptyState
         illustration={<ShieldIllustration />}
         title={
@@ -31,8 +29,8 @@ export const NothingToShare = observer(function NothingToShare({
         }
         message={formatExclusions(excludedLocks)}
       >
-        <Button label={translate("sharing.form.goBack")} onPress={goBack} />
+        <Button label={translate("common.close")} onPress={() => navigation.goBack()} />
       </EmptyState>
-    </Screen>
+    </PushedScreen>
   )
 })

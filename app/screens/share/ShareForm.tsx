@@ -5,13 +5,12 @@ import type { ReactElement } from "react"
 import { Banner } from "app/components/base/Banner"
 import { Button } from "app/components/base/Button"
 import { Card } from "app/components/base/Card"
-import { Header } from "app/components/base/Header"
 import { IconButton } from "app/components/base/IconButton"
 import { OptionRow } from "app/components/base/OptionRow"
-import { Screen } from "app/components/base/Screen"
 import { Section } from "app/components/base/Section"
 import { TextField } from "app/components/base/TextField"
 import { DiscardGuard } from "app/components/forms/DiscardGuard"
+import { PushedScreen } from "app/components/layout/PushedScreen"
 import { translate } from "app/i18n/translate"
 import type { ShareDraft } from "app/models/sharing/ShareDraft"
 import { useRootNavigation } from "app/navigators/routes"
@@ -28,18 +27,13 @@ export const ShareForm = observer(function ShareForm({
   const navigation = useRootNavigation()
   const creation = useAsyncAction()
   return (
-    <Screen
-      header={
-        <Header
-          title={translate("sharing.form.title", { count: draft.shareableLocks.length })}
-          onBack={() => navigation.goBack()}
-          action={
-            <IconButton
-              icon="users"
-              label={translate("sharing.issued.title")}
-              onPress={() => navigation.navigate("IssuedShares")}
-            />
-          }
+    <PushedScreen
+      title={translate("sharing.form.title", { count: draft.shareableLocks.length })}
+      headerAction={
+        <IconButton
+          icon="users"
+          label={translate("sharing.issued.title")}
+          onPress={() => navigation.navigate("IssuedShares")}
         />
       }
       footer={
@@ -57,6 +51,17 @@ export const ShareForm = observer(function ShareForm({
       }
     >
       <LockSelection draft={draft} />
+      <TextField
+        label={translate("sharing.form.recipient")}
+        placeholder={translate("sharing.form.recipientPlaceholder")}
+        hint={translate("sharing.form.recipientHint")}
+        error={draft.recipientError}
+        value={draft.recipient}
+        onChangeText={(recipient) => draft.setFields({ recipient })}
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <ExpirySection draft={draft} />
       <Section title={translate("sharing.form.level")}>
         <Card>
           <OptionRow
@@ -67,16 +72,6 @@ export const ShareForm = observer(function ShareForm({
           />
         </Card>
       </Section>
-      <ExpirySection draft={draft} />
-      <TextField
-        label={translate("sharing.form.recipient")}
-        hint={translate("sharing.form.recipientHint")}
-        error={draft.recipientError}
-        value={draft.recipient}
-        onChangeText={(recipient) => draft.setFields({ recipient })}
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
       <TextField
         label={translate("sharing.form.sharer")}
         hint={translate("sharing.form.sharerHint")}
@@ -87,6 +82,6 @@ export const ShareForm = observer(function ShareForm({
         returnKeyType="done"
       />
       <DiscardGuard hasInput={draft.hasTypedText} />
-    </Screen>
+    </PushedScreen>
   )
 })

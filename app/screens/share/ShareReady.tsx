@@ -62,7 +62,6 @@ export function ShareReady({
         </Text>
       </Stack>
       <ShareChannels createdShare={createdShare} />
-
       <Card>
         {remainingLockCount > 0 && (
           <ListRow

@@ -1,6 +1,7 @@
 export const importShare = {
   pasteTitle: "Paste a share link",
-  pasteMessage: "Copy the whole message you received. The app finds the link in it.",
+  pasteHeading: "Copy the whole message",
+  pasteMessage: "The app finds the link in it.",
   paste: "Paste from clipboard",
   messageLabel: "Share message",
   messagePlaceholder: "Or paste the message here",
@@ -21,7 +22,7 @@ export const importShare = {
     ended: "This share gives you access again",
     shorter: "This share lasts at least as long as yours",
     longer: "Your current share lasts longer",
-    pin: "Your PIN access is stronger",
+    pin: "Your PIN access lets you do more",
   },
   pinAccessWarning: "Updating replaces your PIN access, so you lose Share, Revoke and Admin.",
   submit: { add: "Add", update: "Update", keep: "Keep my access" },

@@ -3,6 +3,8 @@ export const issuedShares = {
   emptyTitle: "No shares yet",
   emptyMessage: "Share a lock or a group, and it appears here. You can revoke it from anywhere.",
   goToLocks: "Go to locks",
+  liveShares: "Current · {{count}}",
+  endedShares: "Ended · {{count}}",
   detailTitle: "Share",
   noRecipient: "Unnamed recipient",
   created: "Created {{time}}",

@@ -6,6 +6,8 @@ import { useAnnouncement } from "app/components/base/announcements"
 import { Banner } from "app/components/base/Banner"
 import { Button } from "app/components/base/Button"
 import { PinField } from "app/components/base/PinField"
+import { PushedScreen } from "app/components/layout/PushedScreen"
+import { ScreenIntro } from "app/components/layout/ScreenIntro"
 import { BluetoothBanner } from "app/components/locks/BluetoothBanner"
 import { formatCountdown } from "app/i18n/formatDuration"
 import { getErrorMessage } from "app/i18n/getErrorMessage"
@@ -17,8 +19,6 @@ import { isLockError } from "core/transport/LockError"
 import { InputError } from "core/validation/InputError"
 
 import { getAdminErrorMessage } from "./getAdminErrorMessage"
-import { PushedScreen } from "./PushedScreen"
-import { ScreenIntro } from "./ScreenIntro"
 
 const INVALIDATION_KEYS = {
   rejected: "admin.prompt.pinOutdated",

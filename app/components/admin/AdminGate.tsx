@@ -1,13 +1,13 @@
 import { observer } from "mobx-react-lite"
 import { type ReactNode, useEffect } from "react"
 
+import { OutcomeView } from "app/components/layout/OutcomeView"
+import { PushedScreen } from "app/components/layout/PushedScreen"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import type { LockModel } from "app/models/locks/LockModel"
 
 import { AdminPinPrompt } from "./AdminPinPrompt"
-import { OutcomeView } from "./OutcomeView"
-import { PushedScreen } from "./PushedScreen"
 
 interface AdminGateProps {
   lock: LockModel
