@@ -11,7 +11,7 @@ import { admitCaller } from "dev/simulator/lock/callers"
 import type { LockClockSnapshot } from "dev/simulator/lock/LockClock"
 import { LockConnection } from "dev/simulator/lock/LockConnection"
 import { LockDevice } from "dev/simulator/lock/LockDevice"
-import type { AttemptCounter, LockMemory } from "dev/simulator/lock/LockMemory"
+import type { AttemptCounter, LockMemory, ShareRecord } from "dev/simulator/lock/LockMemory"
 import { LOCK_MODELS, type LockModel } from "dev/simulator/lock/lockModels"
 import type {
   Peripheral,
@@ -147,6 +147,20 @@ export class SimulatedLock implements Peripheral {
       credentialId: hexToBytes(credential.credentialId),
       key: hexToBytes(credential.key),
     })
+  }
+
+  /** Has the effect of the first session of a share from the credential with `issuerLabel`. */
+  provisionShare(
+    issuerLabel: string,
+    share: Pick<ShareRecord, "shareId" | "label" | "expiresAt">,
+  ): ShareRecord {
+    const { accessTable, clock, memory } = this.device
+    const issuer = memory.credentials.find(({ label }) => label === issuerLabel)
+    if (!issuer) throw new Error(`No credential has issuerLabel "${issuerLabel}"`)
+    const record = accessTable.recordShare({ ...share, issuerId: issuer.credentialId })
+    record.lastUsedAt = clock.getTimeMs()
+    this.device.publishChanges()
+    return record
   }
 
   /** Appends `entries`, oldest first, and returns them with their sequences. */
