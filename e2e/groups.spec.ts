@@ -1,5 +1,6 @@
+import { openTab } from "./support/commonSteps"
 import { expect, test } from "./support/fixtures"
-import { dragLockBelow, getGroupHeading, openGroupsTab } from "./support/groupSteps"
+import { dragLockBelow, getGroupHeading } from "./support/groupSteps"
 
 // Tall enough for every row of the sample fleet, so that no drag scrolls the list.
 test.use({ viewport: { width: 390, height: 1400 } })
@@ -9,20 +10,20 @@ test("a lock dragged into another group is still there after a reload", async ({
   preview,
 }) => {
   await preview.open()
-  await openGroupsTab(preview)
+  await openTab(preview, "Groups")
   await dragLockBelow(page, "Side door", getGroupHeading(preview, "Van 2"))
   await page.mouse.up()
   await expect(preview.app.getByText("Moved to Van 2")).toBeVisible()
 
   await preview.reload()
-  await openGroupsTab(preview)
+  await openTab(preview, "Groups")
   await expect(getGroupHeading(preview, "Van 1")).toHaveAccessibleName("Van 1, 2 locks")
   await expect(getGroupHeading(preview, "Van 2")).toHaveAccessibleName("Van 2, 3 locks")
 })
 
 test("a new, empty group takes one dragged lock after another", async ({ page, preview }) => {
   await preview.open()
-  await openGroupsTab(preview)
+  await openTab(preview, "Groups")
   await preview.app.getByRole("button", { name: "New group" }).click()
   await preview.app.getByRole("textbox", { name: "Group name" }).fill("Yard")
   await preview.app.getByRole("button", { name: "Create" }).click()
@@ -40,7 +41,7 @@ test("a new, empty group takes one dragged lock after another", async ({ page, p
 
 test("a drop that cannot be stored puts the lock back and says so", async ({ page, preview }) => {
   await preview.open()
-  await openGroupsTab(preview)
+  await openTab(preview, "Groups")
   await preview.setPhone({ Storage: "Writes fail" })
   await dragLockBelow(page, "Side door", getGroupHeading(preview, "Van 2"))
   await page.mouse.up()
@@ -54,7 +55,7 @@ test("a drop that cannot be stored puts the lock back and says so", async ({ pag
 
 test("a lock can be dragged at the end of 200 locks in 40 groups", async ({ page, preview }) => {
   await preview.open("large")
-  await openGroupsTab(preview)
+  await openTab(preview, "Groups")
   const hint = preview.app.getByText(/^Hold a lock to drag it/)
   await expect(async () => {
     await hint.scrollIntoViewIfNeeded()

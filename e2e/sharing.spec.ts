@@ -1,4 +1,4 @@
-import { expectText, pressButton } from "./support/adminSteps"
+import { expectText, pressButton } from "./support/commonSteps"
 import { expect, test } from "./support/fixtures"
 import {
   createShare,

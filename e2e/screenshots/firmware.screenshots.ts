@@ -1,4 +1,5 @@
-import { expectText, openAdminSettings, pressButton } from "../support/adminSteps"
+import { openAdminSettings } from "../support/adminSteps"
+import { expectText, pressButton } from "../support/commonSteps"
 import { test } from "../support/fixtures"
 import type { PreviewPage } from "../support/PreviewPage"
 

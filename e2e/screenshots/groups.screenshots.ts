@@ -1,14 +1,10 @@
+import { openTab } from "../support/commonSteps"
 import { expect, test } from "../support/fixtures"
-import {
-  chooseGroupAction,
-  dragLockBelow,
-  getGroupHeading,
-  openGroupsTab,
-} from "../support/groupSteps"
+import { chooseGroupAction, dragLockBelow, getGroupHeading } from "../support/groupSteps"
 
 test("no groups, and a refused name", async ({ preview, capture }) => {
   await preview.open("fresh")
-  await openGroupsTab(preview)
+  await openTab(preview, "Groups")
   await capture("groups-empty")
 
   await preview.app.getByRole("button", { name: "Create a group" }).click()
@@ -19,7 +15,7 @@ test("no groups, and a refused name", async ({ preview, capture }) => {
 
 test("the tree, a group's menu and its deletion", async ({ preview, capture }) => {
   await preview.open()
-  await openGroupsTab(preview)
+  await openTab(preview, "Groups")
   await capture("groups-tree")
 
   await getGroupHeading(preview, "Van 1").click()
@@ -31,7 +27,7 @@ test("the tree, a group's menu and its deletion", async ({ preview, capture }) =
 
 test("refused and failed moves", async ({ page, preview, capture }) => {
   await preview.open()
-  await openGroupsTab(preview)
+  await openTab(preview, "Groups")
   await preview.setPhone({ Storage: "Writes fail" })
   await dragLockBelow(page, "Side door", getGroupHeading(preview, "Van 2"))
   await page.mouse.up()
@@ -46,7 +42,7 @@ test("refused and failed moves", async ({ page, preview, capture }) => {
 
 test("long names at the maximum depth", async ({ preview, capture }) => {
   await preview.open("long-names")
-  await openGroupsTab(preview)
+  await openTab(preview, "Groups")
   await capture("groups-long-names")
 
   await getGroupHeading(preview, "Kühltransporterfahrzeugflotten").click()

@@ -1,10 +1,14 @@
+import { openTab } from "../support/commonSteps"
 import { expect, test } from "../support/fixtures"
 
 test("settings and licences", async ({ preview, capture }) => {
   const { app } = preview
   await preview.open()
-  await app.getByRole("tab", { name: "Settings" }).click()
+  await openTab(preview, "Settings")
   await capture("settings-no-authentication")
+
+  await preview.setPhone({ "Device authentication": true })
+  await capture("settings")
 
   await app.getByRole("button", { name: "Licences" }).click()
   await capture("settings-licenses")
@@ -16,10 +20,10 @@ test("settings and licences", async ({ preview, capture }) => {
 test("a failed write and a long label", async ({ preview, capture }) => {
   const { app } = preview
   await preview.open("long-names")
-  await app.getByRole("tab", { name: "Settings" }).click()
+  await openTab(preview, "Settings")
   await preview.setPhone({ "Device authentication": true, Storage: "Writes fail" })
   await preview.pressPanelButton("Away for 2 minutes")
-  await app.getByRole("button", { name: "Increase Low battery warning" }).click()
+  await app.getByRole("button", { name: "Increase Low battery" }).click()
   await expect(app.getByText(/^Couldn't save/)).toBeVisible()
   await capture("settings-write-failed")
 
@@ -30,7 +34,7 @@ test("a failed write and a long label", async ({ preview, capture }) => {
 test("lowering the retention of a large fleet", async ({ preview, capture }) => {
   const { app } = preview
   await preview.open("large")
-  await app.getByRole("tab", { name: "Settings" }).click()
+  await openTab(preview, "Settings")
   await app.getByRole("button", { name: /^Activity history/ }).click()
   await capture("settings-retention")
 

@@ -1,25 +1,13 @@
 import { FRESH_LOCKS } from "dev/fixtures/locks"
 
-import { expect } from "./fixtures"
+import { expectText, fillField, openLockDetail, pressButton } from "./commonSteps"
 import type { PreviewPage } from "./PreviewPage"
 
 export const ADMIN_PIN = FRESH_LOCKS[0].adminPin
 
-export function pressButton(preview: PreviewPage, name: string | RegExp) {
-  return preview.app.getByRole("button", { name, exact: true }).click()
-}
-
-export function expectText(preview: PreviewPage, text: string | RegExp, timeout = 20_000) {
-  return expect(preview.app.getByText(text).filter({ visible: true })).toBeVisible({ timeout })
-}
-
-export function fillField(preview: PreviewPage, name: string, text: string) {
-  return preview.app.getByRole("textbox", { name, exact: true }).fill(text)
-}
-
 /** Starts on the lock list. */
 export async function openAdminPrompt(preview: PreviewPage, lockName: string) {
-  await pressButton(preview, new RegExp(`^${lockName}.*, (Locked|Unlocked)`))
+  await openLockDetail(preview, lockName)
   await pressButton(preview, /^Admin/)
 }
 

@@ -2,10 +2,6 @@ import { expect, type Locator, type Page } from "@playwright/test"
 
 import type { PreviewPage } from "./PreviewPage"
 
-export function openGroupsTab({ app }: PreviewPage) {
-  return app.getByRole("tab", { name: "Groups" }).click()
-}
-
 export function getGroupHeading({ app }: PreviewPage, name: string) {
   return app.getByRole("button", { name: new RegExp(`^${name}, (No|\\d+) lock`) })
 }
@@ -15,7 +11,7 @@ export async function chooseGroupAction(preview: PreviewPage, name: string, acti
   await preview.app.getByRole("button", { name: action }).click()
 }
 
-/** Holds the lock's handle and moves it just below `target`. The caller releases the mouse. */
+/** Long-presses the lock and moves it just below `target`. The caller releases the mouse. */
 export async function dragLockBelow(page: Page, lockName: string, target: Locator) {
   const handle = page.getByTestId(`drag-handle:${lockName}`)
   await handle.hover()

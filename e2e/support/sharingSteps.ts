@@ -1,9 +1,9 @@
-import { expectText, fillField, pressButton } from "./adminSteps"
+import { expectText, fillField, openLockDetail, pressButton } from "./commonSteps"
 import type { PreviewPage } from "./PreviewPage"
 
 /** Starts on the lock list. */
 export async function openLockShare(preview: PreviewPage, lockName: string) {
-  await pressButton(preview, new RegExp(`^${lockName}.*, (Locked|Unlocked)`))
+  await openLockDetail(preview, lockName)
   await pressButton(preview, "Share")
 }
 
@@ -27,6 +27,5 @@ export async function shareMessage(preview: PreviewPage) {
 
 export async function openLinkOnSecondPhone(preview: PreviewPage) {
   await preview.setPhone({ Phone: "Alex's phone" })
-  await preview.setPhone({ Permission: "Granted" })
   await preview.pressPanelButton("Open link on this phone")
 }

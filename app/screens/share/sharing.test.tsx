@@ -164,6 +164,29 @@ describe("revoking", () => {
     expect(screen.queryByRole("button", { name: "Remove from list" })).not.toBeOnTheScreen()
   })
 
+  test("counts a pending revocation in Settings", async () => {
+    const [lock] = addGroupedLocks(1)
+    site.radio.setInRange(lock.serial, false)
+    await revokeGroupShare()
+
+    await press("Back")
+    await press("Back")
+    await press("Done")
+    await press("Settings", { role: "tab" })
+
+    expect(screen.getByText("1 waiting to be revoked")).toBeOnTheScreen()
+  })
+
+  test("lists a share that has ended apart from current ones", async () => {
+    addGroupedLocks(1)
+    await revokeGroupShare()
+
+    await press("Back")
+
+    expect(screen.getByRole("heading", { name: "Ended · 1" })).toBeOnTheScreen()
+    expect(screen.queryByRole("heading", { name: /^Current/ })).not.toBeOnTheScreen()
+  })
+
   test("lets a share that has ended everywhere be removed", async () => {
     addGroupedLocks(1)
     await revokeGroupShare()
