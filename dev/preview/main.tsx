@@ -3,17 +3,14 @@ import "./styles/phone.css"
 import "./styles/panel.css"
 
 import { createRoot } from "react-dom/client"
-import { TextInput } from "react-native"
 
 import { SCENARIO_NAMES } from "dev/fixtures/scenarios/scenarios"
 
+import { cacheColorScheme } from "./cacheColorScheme"
 import { loadPreview } from "./loadPreview"
 import { PreviewPage } from "./PreviewPage"
 
-// BottomSheetTextInput calls this method on blur, and react-native-web lacks it.
-Object.assign(TextInput.State, {
-  currentlyFocusedInput: () => document.activeElement,
-})
+cacheColorScheme()
 
 const rootElement = document.getElementById("root")
 if (!rootElement) {
