@@ -1,11 +1,7 @@
 import range from "lodash/range"
 
-import {
-  expectLockError,
-  LOCK_OPTIONS,
-  TransportHarness,
-  waitUntilSettled,
-} from "test/transport/TransportHarness"
+import { waitForResult } from "test/time"
+import { expectLockError, LOCK_OPTIONS, TransportHarness } from "test/transport/TransportHarness"
 
 beforeEach(() => {
   jest.useFakeTimers()
@@ -33,9 +29,7 @@ describe("readLog", () => {
     const logEntries = []
     let hasMore = true
     while (hasMore) {
-      const page = await waitUntilSettled(
-        harness.transport.readLog(harness.bleId, logEntries.length),
-      )
+      const page = await waitForResult(harness.transport.readLog(harness.bleId, logEntries.length))
       logEntries.push(...page.logEntries)
       hasMore = page.hasMore
     }
@@ -46,7 +40,7 @@ describe("readLog", () => {
     const harness = new TransportHarness()
     appendLogEntries(harness, 1_005)
     await harness.connect()
-    const page = await waitUntilSettled(harness.transport.readLog(harness.bleId, 0))
+    const page = await waitForResult(harness.transport.readLog(harness.bleId, 0))
     expect(page.hasGap).toBe(true)
   })
 })
@@ -54,7 +48,7 @@ describe("readLog", () => {
 describe("admin requests", () => {
   it("changes only the given settings and reports the new status", async () => {
     const { transport, bleId, statuses } = await createAdminHarness()
-    await waitUntilSettled(transport.setSettings(bleId, { delayEnabled: true }))
+    await waitForResult(transport.setSettings(bleId, { delayEnabled: true }))
     expect(statuses.at(-1)?.settings).toEqual({
       delayEnabled: true,
       delaySeconds: 30,
@@ -64,7 +58,7 @@ describe("admin requests", () => {
 
   it("changes a PIN and keeps its leading zeros", async () => {
     const { transport, bleId, lock } = await createAdminHarness()
-    const logEntry = await waitUntilSettled(transport.setPin(bleId, "user", "0042"))
+    const logEntry = await waitForResult(transport.setPin(bleId, "user", "0042"))
     expect(lock.pins.user).toBe("0042")
     expect(logEntry?.action).toBe("pin_change")
   })
@@ -90,7 +84,7 @@ describe("admin requests", () => {
     const labels = range(10).map((index) => `Phone ${index}`)
     labels.forEach((label) => harness.lock.provisionCredential("user", label))
     await harness.connectAsAdmin()
-    const grants = await waitUntilSettled(harness.transport.listGrants(harness.bleId))
+    const grants = await waitForResult(harness.transport.listGrants(harness.bleId))
     expect(grants.map(({ label }) => label)).toEqual([...labels, "Phone"])
   })
 
@@ -98,8 +92,8 @@ describe("admin requests", () => {
     const harness = await createAdminHarness()
     const { transport, bleId, lock } = harness
     const lostCredential = lock.provisionCredential("user", "Lost phone")
-    const grants = await waitUntilSettled(transport.listGrants(bleId))
-    await waitUntilSettled(
+    const grants = await waitForResult(transport.listGrants(bleId))
+    await waitForResult(
       transport.revokeGrant(bleId, grants.find(({ isCaller }) => !isCaller)!.grantId),
     )
     await expectLockError(harness.startConnect(lostCredential), "unknown_credential")

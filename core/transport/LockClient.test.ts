@@ -3,12 +3,9 @@ import fc from "fast-check"
 
 import { encodeFrame, splitIntoPackets } from "core/protocol/frames"
 import { SecureChannel } from "core/protocol/SecureChannel"
+import { waitForResult } from "test/time"
 import { OPEN_SESSION_RESPONSE, SCRIPTED_STATUS, ScriptedLock } from "test/transport/ScriptedLock"
-import {
-  expectLockError,
-  TransportHarness,
-  waitUntilSettled,
-} from "test/transport/TransportHarness"
+import { expectLockError, TransportHarness } from "test/transport/TransportHarness"
 
 beforeEach(() => {
   jest.useFakeTimers()
@@ -57,7 +54,7 @@ describe("in a session", () => {
     const { harness, lock, bleId, connect } = createScenario()
     lock.replies.push([{ type: "door_opened" }, { id: 2, result: { status: SCRIPTED_STATUS } }])
     await connect()
-    expect((await waitUntilSettled(harness.transport.readStatus(bleId))).battery).toBe(80)
+    expect((await waitForResult(harness.transport.readStatus(bleId))).battery).toBe(80)
   })
 
   it.each([
@@ -101,7 +98,7 @@ describe("in a session", () => {
           harness.radio.injectPacket(lock.serial, "to_phone", packet)
         }
         await jest.advanceTimersByTimeAsync(1_000)
-        await waitUntilSettled(harness.transport.command(harness.bleId, "unlock"))
+        await waitForResult(harness.transport.command(harness.bleId, "unlock"))
         expect(harness.disconnections).toMatchObject([{ bleId, cause: { code: "protocol_error" } }])
         expect(harness.lock.state).toBe("unlocked")
       }),

@@ -1,9 +1,9 @@
 import { systemClock } from "core/utils/Clock"
+import { waitForResult } from "test/time"
 import {
   expectLockError,
   measureSimulatedTimeMs,
   TransportHarness,
-  waitUntilSettled,
 } from "test/transport/TransportHarness"
 
 import { BluetoothLockTransport } from "./BluetoothLockTransport"
@@ -92,7 +92,7 @@ describe("connect", () => {
     const firstAttempt = harness.startConnect()
     const secondAttempt = harness.startConnect()
     await expectLockError(firstAttempt, "cancelled")
-    await waitUntilSettled(secondAttempt)
+    await waitForResult(secondAttempt)
     expect(harness.lock.connectionCount).toBe(1)
   })
 })

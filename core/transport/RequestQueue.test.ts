@@ -1,9 +1,9 @@
+import { waitForResult } from "test/time"
 import { SCRIPTED_STATUS, ScriptedLock } from "test/transport/ScriptedLock"
 import {
   expectLockError,
   measureSimulatedTimeMs,
   TransportHarness,
-  waitUntilSettled,
 } from "test/transport/TransportHarness"
 
 let harness: TransportHarness
@@ -37,7 +37,7 @@ describe("command", () => {
     async ({ command, initialState, state }) => {
       harness.lock.setState(initialState)
       await harness.connect()
-      const logEntry = await waitUntilSettled(harness.transport.command(harness.bleId, command))
+      const logEntry = await waitForResult(harness.transport.command(harness.bleId, command))
       expect(harness.lock.state).toBe(state)
       expect(logEntry).toMatchObject({ action: command, result: "ok", label: "Phone" })
     },
@@ -46,19 +46,19 @@ describe("command", () => {
   it("reports the new status before it resolves", async () => {
     await harness.connect()
     const stateOnResolution = startUnlock().then(() => harness.statuses[0]?.state)
-    expect(await waitUntilSettled(stateOnResolution)).toBe("unlocked")
+    expect(await waitForResult(stateOnResolution)).toBe("unlocked")
   })
 
   it("takes one round trip on an open connection", async () => {
     await harness.connect()
     harness.packets.length = 0
-    await waitUntilSettled(startUnlock())
+    await waitForResult(startUnlock())
     expect(harness.countRoundTrips()).toBe(1)
   })
 
   it("takes three round trips from the subscription", async () => {
     await harness.connect()
-    await waitUntilSettled(startUnlock())
+    await waitForResult(startUnlock())
     expect(harness.countRoundTrips()).toBe(3)
   })
 
@@ -103,7 +103,7 @@ describe("command", () => {
     await harness.connect()
     jest.setSystemTime(Date.now() - 3_600_000)
     await jest.advanceTimersByTimeAsync(20_000)
-    await waitUntilSettled(startUnlock())
+    await waitForResult(startUnlock())
     expect(harness.lock.state).toBe("unlocked")
   })
 
@@ -114,7 +114,7 @@ describe("command", () => {
     lock.sendMessages([
       { id: 2, result: { status: { ...SCRIPTED_STATUS, connectionElapsedMs: 700 } } },
     ])
-    await waitUntilSettled(requests)
+    await waitForResult(requests)
     expect(lock.requests.at(-1)).toMatchObject({ type: "set_lock_state", deadlineMs: 3_700 })
   })
 
@@ -134,7 +134,7 @@ describe("queue", () => {
     const { transport, bleId } = harness
     await harness.connect()
     const completionOrder: string[] = []
-    await waitUntilSettled(
+    await waitForResult(
       Promise.all([
         transport.readStatus(bleId).then(() => completionOrder.push("status")),
         transport.readLog(bleId, 0).then(() => completionOrder.push("log")),

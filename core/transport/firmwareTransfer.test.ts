@@ -1,11 +1,11 @@
 import { getPacketByteCount } from "core/protocol/gatt"
 import { buildFirmwareImage } from "dev/firmware/buildFirmwareImage"
 import { DEFAULT_RADIO_OPTIONS } from "dev/simulator/radio/radioTypes"
+import { waitForResult } from "test/time"
 import {
   expectLockError,
   measureSimulatedTimeMs,
   TransportHarness,
-  waitUntilSettled,
 } from "test/transport/TransportHarness"
 
 const IMAGE = buildFirmwareImage({ model: "DLC-200", version: "2.0.0", payloadByteCount: 10_000 })
@@ -30,20 +30,20 @@ async function createScenario(mtu = DEFAULT_RADIO_OPTIONS.mtu) {
 describe("sendFirmware", () => {
   it.each([23, 185, 517])("installs an image at MTU %i", async (mtu) => {
     const { harness, startTransfer } = await createScenario(mtu)
-    const logEntry = await waitUntilSettled(startTransfer())
+    const logEntry = await waitForResult(startTransfer())
     expect(logEntry).toMatchObject({ action: "firmware", result: "ok" })
     expect((await harness.connect()).firmwareVersion).toBe("2.0.0")
   })
 
   it("ends the session after the commit", async () => {
     const { harness, startTransfer } = await createScenario()
-    await waitUntilSettled(startTransfer())
+    await waitForResult(startTransfer())
     expect(harness.disconnectionCodes).toEqual(["connection_lost"])
   })
 
   it("reports progress up to the image's size", async () => {
     const { onProgress, startTransfer } = await createScenario()
-    await waitUntilSettled(startTransfer())
+    await waitForResult(startTransfer())
     expect(onProgress).toHaveBeenLastCalledWith(IMAGE.length)
   })
 
@@ -54,7 +54,7 @@ describe("sendFirmware", () => {
       packetCounts.push(harness.getPackets("to_lock").length)
       harness.packets.length = 0
     })
-    await waitUntilSettled(startTransfer())
+    await waitForResult(startTransfer())
     expect(new Set(packetCounts.slice(1, -1))).toEqual(new Set([16]))
   })
 
@@ -77,8 +77,8 @@ describe("sendFirmware", () => {
     const { harness, startTransfer } = await createScenario(23)
     const transfer = startTransfer()
     await jest.advanceTimersByTimeAsync(500)
-    await waitUntilSettled(harness.transport.command(harness.bleId, "unlock"))
-    await waitUntilSettled(transfer)
+    await waitForResult(harness.transport.command(harness.bleId, "unlock"))
+    await waitForResult(transfer)
     expect(harness.lock.logEntries.map(({ action }) => action)).toEqual(["unlock", "firmware"])
   })
 
@@ -101,7 +101,7 @@ describe("sendFirmware", () => {
         harness.radio.dropAfterPackets(harness.serial, "to_phone", 0)
       }
     })
-    expect(await waitUntilSettled(startTransfer())).toBeNull()
+    expect(await waitForResult(startTransfer())).toBeNull()
     expect(harness.lock.firmwareVersion).toBe("2.0.0")
   })
 })

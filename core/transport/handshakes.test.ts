@@ -1,12 +1,8 @@
 import { toHex } from "@exodus/bytes/hex.js"
 import { utf8ToBytes } from "@noble/hashes/utils.js"
 
-import {
-  expectLockError,
-  LOCK_OPTIONS,
-  TransportHarness,
-  waitUntilSettled,
-} from "test/transport/TransportHarness"
+import { waitForResult } from "test/time"
+import { expectLockError, LOCK_OPTIONS, TransportHarness } from "test/transport/TransportHarness"
 
 const { userPin, adminPin } = LOCK_OPTIONS
 const WRONG_PIN = "0000"
@@ -31,7 +27,7 @@ describe("writePin", () => {
     { level: "admin", pin: adminPin },
   ])("opens a session at level $level with that level's PIN", async ({ level, pin }) => {
     const harness = new TransportHarness()
-    expect(await waitUntilSettled(harness.startWritePin(pin))).toMatchObject({
+    expect(await waitForResult(harness.startWritePin(pin))).toMatchObject({
       level,
       session: { model: "DLC-200", firmwareVersion: "1.2.0", status: harness.lock.status },
     })
@@ -39,21 +35,21 @@ describe("writePin", () => {
 
   it("returns a credential that opens a later session", async () => {
     const harness = new TransportHarness()
-    const { credential } = await waitUntilSettled(harness.startWritePin(userPin))
+    const { credential } = await waitForResult(harness.startWritePin(userPin))
     expect((await harness.connect(credential)).status.battery).toBe(87)
   })
 
   it("adds and unlocks a lock at MTU 23", async () => {
     const harness = new TransportHarness({ mtu: 23 })
-    await waitUntilSettled(harness.startWritePin(adminPin))
-    await waitUntilSettled(harness.transport.command(harness.bleId, "unlock"))
+    await waitForResult(harness.startWritePin(adminPin))
+    await waitForResult(harness.transport.command(harness.bleId, "unlock"))
     expect(harness.lock.state).toBe("unlocked")
   })
 
   it("truncates a long label", async () => {
     const harness = new TransportHarness()
-    await waitUntilSettled(harness.startWritePin(userPin, "🔑".repeat(20)))
-    const logEntry = await waitUntilSettled(harness.transport.command(harness.bleId, "unlock"))
+    await waitForResult(harness.startWritePin(userPin, "🔑".repeat(20)))
+    const logEntry = await waitForResult(harness.transport.command(harness.bleId, "unlock"))
     expect(logEntry?.label).toBe("🔑".repeat(16))
   })
 
@@ -85,13 +81,13 @@ describe("writePin", () => {
     const harness = new TransportHarness()
     await failPinAttempts(harness, 3)
     await jest.advanceTimersByTimeAsync(60_000)
-    expect((await waitUntilSettled(harness.startWritePin(userPin))).level).toBe("user")
+    expect((await waitForResult(harness.startWritePin(userPin))).level).toBe("user")
   })
 
   it("reports no delay while only the admin level is blocked", async () => {
     const harness = new TransportHarness()
     await failPinAttempts(harness, 2)
-    await waitUntilSettled(harness.startWritePin(userPin))
+    await waitForResult(harness.startWritePin(userPin))
     await expectLockError(harness.startWritePin(WRONG_PIN), "pin_rejected", {
       retryAfterMs: undefined,
     })
@@ -100,7 +96,7 @@ describe("writePin", () => {
   it("reports throttled when one level was not checked", async () => {
     const harness = new TransportHarness()
     await failPinAttempts(harness, 2)
-    await waitUntilSettled(harness.startWritePin(userPin))
+    await waitForResult(harness.startWritePin(userPin))
     await failPinAttempts(harness, 1)
     await expectLockError(harness.startWritePin(adminPin), "throttled")
   })
@@ -110,7 +106,7 @@ describe("verifyAdminPin", () => {
   it("is required even after adding the lock with the admin PIN", async () => {
     const harness = new TransportHarness()
     const { transport, bleId } = harness
-    await waitUntilSettled(harness.startWritePin(adminPin))
+    await waitForResult(harness.startWritePin(adminPin))
     expect(transport.hasAdminRights(bleId)).toBe(false)
     await expectLockError(transport.listGrants(bleId), "forbidden")
   })
@@ -130,7 +126,7 @@ describe("verifyAdminPin", () => {
     await expectLockError(transport.verifyAdminPin(bleId, userPin), "pin_rejected", {
       remainingAttemptCount: 2,
     })
-    expect((await waitUntilSettled(transport.readStatus(bleId))).state).toBe("locked")
+    expect((await waitForResult(transport.readStatus(bleId))).state).toBe("locked")
   })
 
   it("reports the block after three wrong PINs", async () => {
@@ -147,7 +143,7 @@ describe("verifyAdminPin", () => {
     const harness = new TransportHarness()
     const { transport, bleId } = harness
     await harness.connect()
-    await waitUntilSettled(
+    await waitForResult(
       Promise.all([
         transport.verifyAdminPin(bleId, adminPin),
         transport.verifyAdminPin(bleId, adminPin),
@@ -156,7 +152,7 @@ describe("verifyAdminPin", () => {
         transport.readStatus(bleId),
       ]),
     )
-    expect(await waitUntilSettled(transport.listGrants(bleId))).toHaveLength(1)
+    expect(await waitForResult(transport.listGrants(bleId))).toHaveLength(1)
   })
 })
 
@@ -164,9 +160,9 @@ it("puts no PIN in any packet", async () => {
   const harness = new TransportHarness()
   const { transport, bleId } = harness
   const newPin = "97531864"
-  await waitUntilSettled(harness.startWritePin(userPin))
-  await waitUntilSettled(transport.verifyAdminPin(bleId, adminPin))
-  await waitUntilSettled(transport.setPin(bleId, "user", newPin))
+  await waitForResult(harness.startWritePin(userPin))
+  await waitForResult(transport.verifyAdminPin(bleId, adminPin))
+  await waitForResult(transport.setPin(bleId, "user", newPin))
   const traffic = toHex(harness.getByteStream("to_lock")) + toHex(harness.getByteStream("to_phone"))
   for (const pin of [userPin, adminPin, newPin]) {
     expect(traffic).not.toContain(toHex(utf8ToBytes(pin)))
@@ -177,13 +173,13 @@ it("moves nothing when a recorded session is replayed", async () => {
   const harness = new TransportHarness()
   const { transport, gattClient, bleId, lock } = harness
   await harness.connect()
-  await waitUntilSettled(transport.command(bleId, "unlock"))
+  await waitForResult(transport.command(bleId, "unlock"))
   const recordedPackets = harness.getPackets("to_lock")
-  await waitUntilSettled(transport.command(bleId, "lock"))
+  await waitForResult(transport.command(bleId, "lock"))
   transport.disconnect(bleId)
 
-  const connection = await waitUntilSettled(gattClient.connect(bleId, 10_000, jest.fn()))
-  await waitUntilSettled(new Promise((resolve) => connection.subscribe(resolve)))
+  const connection = await waitForResult(gattClient.connect(bleId, 10_000, jest.fn()))
+  await waitForResult(new Promise((resolve) => connection.subscribe(resolve)))
   await Promise.all(recordedPackets.map((packet) => connection.write(packet)))
   await jest.advanceTimersByTimeAsync(5_000)
 

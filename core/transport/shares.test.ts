@@ -1,8 +1,5 @@
-import {
-  expectLockError,
-  TransportHarness,
-  waitUntilSettled,
-} from "test/transport/TransportHarness"
+import { waitForResult } from "test/time"
+import { expectLockError, TransportHarness } from "test/transport/TransportHarness"
 
 import type { ShareClaims } from "./LockTransport"
 
@@ -28,7 +25,7 @@ describe("share credential", () => {
   it("unlocks under the share's label", async () => {
     const { harness, transport, bleId, share } = createScenario()
     await harness.connect(share.credential)
-    const logEntry = await waitUntilSettled(transport.command(bleId, "unlock"))
+    const logEntry = await waitForResult(transport.command(bleId, "unlock"))
     expect(logEntry).toMatchObject({ result: "ok", label: "Guest" })
   })
 
@@ -57,7 +54,7 @@ describe("share credential", () => {
   it("fails with revoked after revokeShare", async () => {
     const { harness, transport, bleId, issuer, share } = createScenario()
     await harness.connect(issuer)
-    await waitUntilSettled(transport.revokeShare(bleId, share.shareId, null))
+    await waitForResult(transport.revokeShare(bleId, share.shareId, null))
     await expectLockError(harness.startConnect(share.credential), "revoked")
   })
 

@@ -8,28 +8,12 @@ import { FRESH_LOCKS } from "dev/fixtures/locks"
 import type { PacketDirection, PacketEvent, RadioOptions } from "dev/simulator/radio/radioTypes"
 import { SimulatedLock } from "dev/simulator/SimulatedLock"
 import { SimulatedRadio } from "dev/simulator/SimulatedRadio"
+import { waitForResult } from "test/time"
 
 export const LOCK_OPTIONS = FRESH_LOCKS[0]
 
-/** Runs fake timers, one instant at a time, until `promise` settles. */
-export async function waitUntilSettled<Value>(promise: Promise<Value>): Promise<Value> {
-  let isSettled = false
-  const markSettled = () => {
-    isSettled = true
-  }
-  promise.then(markSettled, markSettled)
-  await jest.advanceTimersByTimeAsync(0)
-  while (!isSettled) {
-    if (jest.getTimerCount() === 0) {
-      throw new Error("promise is pending and no timer is scheduled")
-    }
-    await jest.advanceTimersToNextTimerAsync()
-  }
-  return promise
-}
-
 export async function expectLockError(promise: Promise<unknown>, code: string, details = {}) {
-  await expect(waitUntilSettled(promise)).rejects.toMatchObject({
+  await expect(waitForResult(promise)).rejects.toMatchObject({
     name: "LockError",
     code,
     details,
@@ -38,7 +22,7 @@ export async function expectLockError(promise: Promise<unknown>, code: string, d
 
 export async function measureSimulatedTimeMs(promise: Promise<unknown>) {
   const startTimeMs = systemClock.getMonotonicTimeMs()
-  await waitUntilSettled(Promise.allSettled([promise]))
+  await waitForResult(Promise.allSettled([promise]))
   return systemClock.getMonotonicTimeMs() - startTimeMs
 }
 
@@ -78,12 +62,12 @@ export class TransportHarness {
   }
 
   connect(credential?: string, serial?: string) {
-    return waitUntilSettled(this.startConnect(credential, serial))
+    return waitForResult(this.startConnect(credential, serial))
   }
 
   async connectAsAdmin() {
     await this.connect()
-    await waitUntilSettled(this.transport.verifyAdminPin(this.bleId, LOCK_OPTIONS.adminPin))
+    await waitForResult(this.transport.verifyAdminPin(this.bleId, LOCK_OPTIONS.adminPin))
   }
 
   startWritePin(pin: string, label = "Phone") {
