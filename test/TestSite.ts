@@ -4,6 +4,7 @@ import type { FakeServices } from "dev/fakes/createFakeServices"
 import { createSimulatedPhone, type SimulatedPhone } from "dev/fakes/createSimulatedPhone"
 import { createLockOptions } from "dev/fixtures/locks"
 import { seedLock, seedSettings } from "dev/fixtures/seedPhone"
+import type { RadioOptions } from "dev/simulator/radio/radioTypes"
 import { SimulatedLock, type SimulatedLockOptions } from "dev/simulator/SimulatedLock"
 import { SimulatedRadio } from "dev/simulator/SimulatedRadio"
 
@@ -22,12 +23,12 @@ export class TestSite {
   readonly phone: TestPhone
   private lockCount = 0
 
-  constructor() {
+  constructor(radioOptions: Partial<RadioOptions> = {}) {
     jest.useFakeTimers({
       now: new Date(2027, 0, 15, 9, 0),
       doNotFake: ["nextTick", "queueMicrotask"],
     })
-    this.radio = new SimulatedRadio(systemClock)
+    this.radio = new SimulatedRadio(systemClock, radioOptions)
     this.phone = this.addPhone("office")
   }
 

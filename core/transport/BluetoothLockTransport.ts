@@ -103,9 +103,13 @@ export class BluetoothLockTransport implements LockTransport {
     this.registry.cancelConnection(bleId)
   }
 
-  async command(bleId: string, command: LockCommand): Promise<LogEntry | null> {
+  async command(
+    bleId: string,
+    command: LockCommand,
+    signal?: AbortSignal,
+  ): Promise<LogEntry | null> {
     const state = command === "lock" ? "locked" : "unlocked"
-    return (await this.getClient(bleId).sendCommand(state)).logEntry
+    return (await this.getClient(bleId).sendCommand(state, signal)).logEntry
   }
 
   async readStatus(bleId: string): Promise<LockStatus> {

@@ -82,9 +82,13 @@ export class LockClient {
     })
   }
 
-  sendCommand(state: StatusMessage["state"]): Promise<Reply<"set_lock_state">> {
+  sendCommand(
+    state: StatusMessage["state"],
+    signal?: AbortSignal,
+  ): Promise<Reply<"set_lock_state">> {
     return this.queue.enqueue({
       type: "set_lock_state",
+      signal,
       createFields: () => {
         const connectionElapsedMs = this.clock.getMonotonicTimeMs() - this.challengeTimeMs
         return { state, deadlineMs: Math.floor(connectionElapsedMs + COMMAND_DEADLINE_MS) }

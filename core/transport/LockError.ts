@@ -6,7 +6,7 @@ export type LockErrorCode =
   | "not_connected" // The request was not written, so the lock did not run it.
   | "connection_lost" // The request was written and the connection ended. It may have run.
   | "timeout" // The request was written and not answered in time. It may have run.
-  | "cancelled" // The app ended the attempt before any request was written.
+  | "cancelled" // The app ended the attempt, or withdrew the request before it was written.
   | "bluetooth_unavailable"
   | "protocol_error" // A malformed frame, or a challenge with another serial.
   | "unsupported_version"

@@ -86,8 +86,11 @@ export interface LockTransport {
   /** Ends the session, or rejects the pending attempt with `cancelled`. */
   disconnect(bleId: string): void
 
-  /** Goes to the front of the connection's queue. `timeout` and `deadline_exceeded` disconnect. */
-  command(bleId: string, command: LockCommand): Promise<LogEntry | null>
+  /**
+   * Goes to the front of the connection's queue, and rejects with `cancelled` if `signal` aborts
+   * before it is written. `timeout` and `deadline_exceeded` disconnect.
+   */
+  command(bleId: string, command: LockCommand, signal?: AbortSignal): Promise<LogEntry | null>
   readStatus(bleId: string): Promise<LockStatus>
   readLog(bleId: string, afterSequence: number): Promise<LogPage>
   revokeShare(bleId: string, shareId: string, expiresAt: number | null): Promise<LogEntry | null>

@@ -18,6 +18,8 @@ export interface Reply<Type extends RequestType> {
 
 export interface QueuedRequest<Type extends RequestType> {
   type: Type
+  /** If it is aborted when the request's turn comes, the request is rejected with `cancelled`. */
+  signal?: AbortSignal
   /** Called at the moment of writing. */
   createFields: () => object
   /** Called before the next frame is read or written, unlike the promise's continuation. */
@@ -32,6 +34,7 @@ interface QueueHandlers {
 
 interface Entry {
   type: RequestType
+  signal?: AbortSignal
   createFields: () => object
   resolve: (response: Response) => void
   reject: (error: LockError) => void
@@ -49,10 +52,11 @@ export class RequestQueue {
   constructor(private readonly handlers: QueueHandlers) {}
 
   enqueue<Type extends RequestType>(request: QueuedRequest<Type>): Promise<Reply<Type>> {
-    const { type, createFields, onResult } = request
+    const { type, signal, createFields, onResult } = request
     return new Promise((resolve, reject) => {
       this.addEntry({
         type,
+        signal,
         createFields,
         reject,
         resolve: (response) => {
@@ -117,6 +121,14 @@ export class RequestQueue {
     }
     const entry = this.commands.shift() ?? this.otherRequests.shift()
     if (!entry) {
+      return
+    }
+    if (entry.signal?.aborted) {
+      rejectEntry(
+        entry,
+        new LockError("cancelled", `${entry.type} was not written: signal aborted`),
+      )
+      this.writeNextRequest()
       return
     }
     const timeoutMs = getTimeoutMs(entry.type)

@@ -92,9 +92,9 @@ export class ModelPhone {
       this.recordState(bleId, result.session.status.state)
       return result
     }
-    transport.command = (bleId, action) => {
+    transport.command = (bleId, action, signal) => {
       const request = this.ledger.recordRequest(credentialsByBleId.get(bleId), action)
-      return command(bleId, action).catch((error) => {
+      return command(bleId, action, signal).catch((error) => {
         // Only a lost connection leaves the command free to start after the app has given up.
         if (error.code !== "connection_lost") {
           request.deadlineAt = Math.min(request.deadlineAt, Date.now())

@@ -12,9 +12,10 @@ import type { LockCommand, LogEntry } from "core/transport/lockTypes"
 
 /** Present if the command is part of a quick action. */
 export interface BatchOptions {
+  /** Must abort when the app enters the background. */
   signal: AbortSignal
-  /** Runs `send`, on the open connection, once fewer than the allowed number are in flight. */
-  schedule: (send: () => Promise<LogEntry | null>) => Promise<LogEntry | null>
+  /** Called once connected. Resolves when fewer than the allowed number of commands are in flight. */
+  waitForSlot: () => Promise<void>
 }
 
 /** Connects if needed, sends one command once, and logs the outcome. */
@@ -68,13 +69,14 @@ export class CommandSender {
       if (lock.accessProblem) {
         throw new LockError(lock.accessProblem, `lockId ${lock.id} has an access problem`)
       }
+      const signal = batch?.signal ?? this.lifecycle.foregroundSignal
       const logEntry = await this.pool.withConnection(
         lock,
-        (bleId) => {
-          const send = (): Promise<LogEntry | null> => this.write(bleId, command, batch?.signal)
-          return batch ? batch.schedule(send) : send()
+        async (bleId) => {
+          await batch?.waitForSlot()
+          return this.services.lockTransport.command(bleId, command, signal)
         },
-        { signal: batch?.signal, isBatch: batch !== undefined },
+        { signal, isBatch: batch !== undefined },
       )
       return { outcome: { result: "ok" }, logEntry }
     } catch (error) {
@@ -88,17 +90,6 @@ export class CommandSender {
       }
       return { outcome, logEntry: logEntry ?? null }
     }
-  }
-
-  private write(
-    bleId: string,
-    command: LockCommand,
-    signal?: AbortSignal,
-  ): Promise<LogEntry | null> {
-    if (signal?.aborted || !this.lifecycle.isForeground) {
-      throw new LockError("cancelled", `command ${command} was cancelled before it was written`)
-    }
-    return this.services.lockTransport.command(bleId, command)
   }
 
   private beginCommand(lock: LockModel, command: LockCommand): void {

@@ -116,3 +116,30 @@ test("a command that waits for a connection is written before the log is read", 
     readLogSpy.mock.invocationCallOrder[0],
   )
 })
+
+test("a command queued behind another request is cancelled by the background", async () => {
+  site.radio.setResponseDelay(lock.serial, 2_000)
+  void site.phone.lockTransport.readStatus(model.link.bleId)
+  const outcome = app.commands.send(model, "unlock")
+  await advanceTime(100)
+
+  site.phone.appState.setStatus("background")
+  site.phone.appState.setStatus("active")
+
+  expect(await waitForResult(outcome)).toEqual({ result: "cancelled" })
+  expect(lock.motorRunCount).toBe(0)
+})
+
+test("a keychain read failure fails the tap and leaves the next tap working", async () => {
+  app.launcher.stop()
+  site.phone.credentialStorage.faults.failAll("read")
+  app = await launchStores(site.phone)
+  model = app.getModel(lock)
+  const firstOutcome = await waitForResult(app.commands.send(model, "unlock"))
+  site.phone.credentialStorage.faults.clear()
+  await advanceTime(1_000)
+
+  const secondOutcome = await waitForResult(app.commands.send(model, "unlock"))
+
+  expect([firstOutcome.result, secondOutcome.result]).toEqual(["failed", "ok"])
+})

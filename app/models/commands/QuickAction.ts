@@ -87,15 +87,23 @@ export class QuickAction {
 
   private async sendToLock(lock: LockModel): Promise<void> {
     this.setProgress(lock, { result: "waiting" })
+    let releaseSlot: (() => void) | undefined
     const outcome = await this.sender.send(lock, this.command, {
       signal: this.abortController.signal,
-      schedule: (send) =>
-        this.queue.add(() => {
-          this.setProgress(lock, { result: "sending" })
-          return send()
-        }),
+      waitForSlot: async () => {
+        releaseSlot = await this.acquireSlot()
+        this.setProgress(lock, { result: "sending" })
+      },
     })
     this.setProgress(lock, outcome)
+    releaseSlot?.()
+  }
+
+  /** Resolves with the function that releases the slot. */
+  private acquireSlot(): Promise<() => void> {
+    return new Promise((resolve) => {
+      void this.queue.add(() => new Promise<void>((release) => resolve(release)))
+    })
   }
 
   private setProgress(lock: LockModel, progress: QuickActionProgress): void {

@@ -1,6 +1,7 @@
 import { autorun } from "mobx"
 
 import type { SimulatedLock } from "dev/simulator/SimulatedLock"
+import { setStorageLatency } from "test/faults/setStorageLatency"
 import { launchStores, type RunningApp } from "test/launchStores"
 import { TestSite } from "test/TestSite"
 import { advanceTime, waitForResult, waitUntil } from "test/time"
@@ -109,6 +110,45 @@ test("Stop lets commands in flight finish and cancels the rest", async () => {
 
   expect(getResults(app)).toEqual(["ok", "ok", "ok", "cancelled", "cancelled"])
   expect(countUnlocked(locks)).toBe(3)
+})
+
+test("Stop cancels a command that is queued behind another request", async () => {
+  const lock = site.addPairedLock()
+  const app = await launchConnected([lock])
+  site.radio.setResponseDelay(lock.serial, 2_000)
+  void site.phone.lockTransport.readStatus(site.phone.gattClient.getBleId(lock.serial))
+  const finished = unlockLocks(app, [lock])
+  await waitUntilSending(app)
+
+  app.quickActions.current?.stop()
+  await waitForResult(finished)
+
+  expect([getResults(app), lock.motorRunCount]).toEqual([["cancelled"], 0])
+})
+
+test("a lock with a tap in progress fails as busy and gets no second command", async () => {
+  const lock = site.addPairedLock()
+  const app = await launchConnected([lock])
+  const model = app.getModel(lock)
+  void app.commands.send(model, "unlock")
+
+  await waitForResult(app.quickActions.run("lock", [model], null))
+  await advanceTime(5_000)
+
+  expect(app.quickActions.current?.getProgress(model)).toEqual({ result: "failed", reason: "busy" })
+  expect(lock.motorRunCount).toBe(1)
+})
+
+test("20 locks succeed with slow connects, sparse advertisements and slow storage", async () => {
+  site = new TestSite({ connectDurationMs: 3_000, advertisingIntervalMs: 2_500 })
+  const locks = site.addPairedLocks(20)
+  const app = await launchStores(site.phone)
+  setStorageLatency(site.phone.keyValueStorage, 100)
+  setStorageLatency(site.phone.credentialStorage, 400)
+
+  await waitForResult(unlockLocks(app, locks))
+
+  expect(getResults(app)).toEqual(Array(20).fill("ok"))
 })
 
 test("commands unsent when the app enters the background are not sent on its return", async () => {

@@ -10,6 +10,7 @@ const BACKGROUND_TIMEOUT_MS = 60_000
 export class LifecycleStore {
   status: AppStateStatus
   private backgroundStart: { wallTimeMs: number; monotonicTimeMs: number } | null = null
+  private foregroundController = new AbortController()
   private readonly backgroundTimeouts = new Emitter<undefined>()
 
   constructor(
@@ -28,6 +29,11 @@ export class LifecycleStore {
     return this.status !== "background"
   }
 
+  /** Aborts when the app enters the background, and stays aborted after its return. */
+  get foregroundSignal(): AbortSignal {
+    return this.foregroundController.signal
+  }
+
   start(): Unsubscribe {
     this.setStatus(this.appState.getStatus())
     return this.appState.subscribe((status) => {
@@ -43,11 +49,15 @@ export class LifecycleStore {
   private setStatus(status: AppStateStatus): void {
     this.status = status
     if (status === "background") {
+      this.foregroundController.abort()
       this.backgroundStart ??= {
         wallTimeMs: this.clock.getWallTimeMs(),
         monotonicTimeMs: this.clock.getMonotonicTimeMs(),
       }
       return
+    }
+    if (this.foregroundSignal.aborted) {
+      this.foregroundController = new AbortController()
     }
     if (this.hasBackgroundTimedOut()) {
       this.backgroundTimeouts.emit(undefined)
