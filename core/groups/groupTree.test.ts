@@ -1,12 +1,8 @@
 import { createGroups, formatOutline } from "test/groupTrees"
 
-import { getDescendantIds, getGroupDepth, getGroupPath, listValidParents } from "./groupTree"
+import { getDescendantIds, getGroupDepth, getGroupPath, getMaxParentDepth } from "./groupTree"
 
 const GROUPS = createGroups({ fleet: null, shop: null, van: "fleet", rack: "van", bay: "shop" })
-
-function getValidParentIds(groupId) {
-  return listValidParents(GROUPS, groupId).map(({ group }) => group.id)
-}
 
 test("depth-first order follows sortOrder, not the order of the list", () => {
   expect(formatOutline([...GROUPS].reverse())).toEqual(["fleet", "-van", "--rack", "shop", "-bay"])
@@ -24,10 +20,11 @@ test("descendants include every lower level and exclude the group", () => {
   expect(getDescendantIds(GROUPS, "fleet")).toEqual(["van", "rack"])
 })
 
-test("a new group can go into any group above the third level", () => {
-  expect(getValidParentIds(null)).toEqual(["fleet", "van", "shop", "bay"])
-})
-
-test("a group with subgroups can go only where its subgroups fit", () => {
-  expect(getValidParentIds("shop")).toEqual(["fleet"])
+test.each([
+  [null, 2],
+  ["rack", 2],
+  ["shop", 1],
+  ["fleet", 0],
+])("a parent of group %s can be at depth %i at most", (groupId, expectedDepth) => {
+  expect(getMaxParentDepth(GROUPS, groupId)).toBe(expectedDepth)
 })

@@ -66,14 +66,3 @@ export function getMaxParentDepth(groups: readonly Group[], groupId: string | nu
   const subtreeHeight = 1 + Math.max(0, ...descendants.map(({ depth }) => depth))
   return MAX_GROUP_DEPTH - subtreeHeight
 }
-
-/**
- * Lists, in display order, the groups that can hold `groupId`, or a new group if it is null.
- * The top level is always valid and is not listed.
- */
-export function listValidParents(groups: readonly Group[], groupId: string | null): GroupNode[] {
-  const maxParentDepth = getMaxParentDepth(groups, groupId)
-  const otherGroups = groups.filter(({ id }) => id !== groupId)
-  // Without the group, its descendants are unreachable from the top level.
-  return listGroupsDepthFirst(otherGroups).filter(({ depth }) => depth <= maxParentDepth)
-}

@@ -50,7 +50,4 @@ export const startHandshakeSchema = z.discriminatedUnion("type", [
   }),
 ])
 
-export type Challenge = z.infer<typeof challengeSchema>
-export type PinReply = z.infer<typeof pinReplySchema>
-export type Rejected = z.infer<typeof rejectedSchema>
 export type StartHandshake = z.infer<typeof startHandshakeSchema>

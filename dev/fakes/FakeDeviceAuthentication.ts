@@ -1,5 +1,4 @@
 import type { AuthenticationResult, DeviceAuthentication } from "app/services/AppServices"
-import { Emitter, type Unsubscribe } from "core/utils/Emitter"
 
 interface OpenPrompt {
   title: string
@@ -13,7 +12,6 @@ export class FakeDeviceAuthentication implements DeviceAuthentication {
   scriptedResult: AuthenticationResult | null = "success"
   promptCount = 0
   private openPrompt: OpenPrompt | null = null
-  private readonly promptChanges = new Emitter<string | null>()
 
   get openPromptTitle(): string | null {
     return this.openPrompt?.title ?? null
@@ -36,7 +34,7 @@ export class FakeDeviceAuthentication implements DeviceAuthentication {
       return Promise.resolve(this.scriptedResult)
     }
     return new Promise((resolve) => {
-      this.setOpenPrompt({ title: promptTitle, resolve })
+      this.openPrompt = { title: promptTitle, resolve }
     })
   }
 
@@ -45,16 +43,6 @@ export class FakeDeviceAuthentication implements DeviceAuthentication {
       throw new Error(`answerPrompt("${result}") was called with no open prompt`)
     }
     this.openPrompt.resolve(result)
-    this.setOpenPrompt(null)
-  }
-
-  /** Reports each change of `openPromptTitle`. */
-  subscribeToPrompt(listener: (title: string | null) => void): Unsubscribe {
-    return this.promptChanges.subscribe(listener)
-  }
-
-  private setOpenPrompt(prompt: OpenPrompt | null): void {
-    this.openPrompt = prompt
-    this.promptChanges.emit(this.openPromptTitle)
+    this.openPrompt = null
   }
 }

@@ -4,6 +4,7 @@ import { action, makeObservable, observable, observableRef, runInAction } from "
 import type { AppStores } from "app/models/AppStores"
 import type { LockModel } from "app/models/locks/LockModel"
 import type { ExportFile, FileExport } from "app/services/AppServices"
+import { yieldToEventLoop } from "app/utils/yieldToEventLoop"
 import type { ActivityEvent } from "core/activity/activityEvent"
 import { filterByTime, formatIsoDay, getTimeRange } from "core/activity/dateFilter"
 import { EventPager } from "core/activity/EventPager"
@@ -11,7 +12,7 @@ import { wrapStorageFailure } from "core/storage/StorageError"
 
 import { type ActivityFilter, selectLocks } from "./activityFilter"
 import { createCsvFormatter } from "./createCsvFormatter"
-import { readEventsOrNull, yieldToEventLoop } from "./incrementalReads"
+import { readEventsOrNull } from "./readEventsOrNull"
 
 /** Rows formatted between two yields. */
 const CHUNK_SIZE = 100

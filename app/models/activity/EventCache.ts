@@ -4,7 +4,7 @@ import { filterByTime, type TimeRange } from "core/activity/dateFilter"
 import type { EventSource } from "core/activity/EventPager"
 
 import type { ActivityStore } from "./ActivityStore"
-import { readEventsOrNull } from "./incrementalReads"
+import { readEventsOrNull } from "./readEventsOrNull"
 
 /** Each lock's events within `range`. A lock is read from storage at most once, on first use. */
 export class EventCache {

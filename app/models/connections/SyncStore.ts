@@ -1,7 +1,7 @@
 import type { ActivityStore } from "app/models/activity/ActivityStore"
-import { yieldToEventLoop } from "app/models/activity/incrementalReads"
 import type { LockModel } from "app/models/locks/LockModel"
 import type { StorageStore } from "app/models/system/StorageStore"
+import { yieldToEventLoop } from "app/utils/yieldToEventLoop"
 import { LockError } from "core/transport/LockError"
 import type { LockTransport } from "core/transport/LockTransport"
 import type { Unsubscribe } from "core/utils/Emitter"

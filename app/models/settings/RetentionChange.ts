@@ -2,6 +2,7 @@ import { makeObservable, observable, runInAction } from "mobx"
 
 import type { AppStores } from "app/models/AppStores"
 import type { LockModel } from "app/models/locks/LockModel"
+import { yieldToEventLoop } from "app/utils/yieldToEventLoop"
 import { StorageError } from "core/storage/StorageError"
 
 /** One change of the activity retention: counts the events that it would delete, then applies it. */
@@ -52,8 +53,7 @@ export class RetentionChange {
         return
       }
       runInAction(() => (this.progress = index / locks.length))
-      // A timer between locks lets the UI render and handle touches.
-      await new Promise<void>((resolve) => setTimeout(resolve, 0))
+      await yieldToEventLoop()
       await visit(lock).catch(ignoreUnreadable)
     }
   }
