@@ -60,9 +60,7 @@ export class BluetoothStore {
     let unsubscribeFromAdapter: Unsubscribe | undefined
     const stopChecking = autorun(() => {
       if (this.lifecycle.status === "active") {
-        this.checkPermission().catch((error: unknown) => {
-          this.services.crashReporter.capture(error)
-        })
+        void this.checkPermission()
       }
     })
     // On iOS, the first use of the adapter shows the permission dialog.
@@ -97,7 +95,13 @@ export class BluetoothStore {
   }
 
   private async checkPermission(): Promise<void> {
-    const permission = await this.services.bluetoothPermission.check()
-    runInAction(() => (this.permission = permission))
+    try {
+      const permission = await this.services.bluetoothPermission.check()
+      runInAction(() => (this.permission = permission))
+    } catch (error) {
+      this.services.crashReporter.capture(error)
+      // A request also returns the status, so it gives the user a way to continue.
+      runInAction(() => (this.permission ??= "requestable"))
+    }
   }
 }

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from "date-fns/constants"
 import { autorun } from "mobx"
 
 import { launchStores } from "test/launchStores"
@@ -94,6 +95,33 @@ describe("with 20 locks in range", () => {
     expect(connect.mock.calls.length).toBeGreaterThan(25)
   })
 
+  test("the others are synced at once after the phone has slept", async () => {
+    site.addPairedLocks(20)
+    const app = await launchStores(site.phone)
+    await advanceTime(40_000)
+    site.phone.appState.setStatus("background")
+
+    site.phone.clock.wallTimeOffsetMs = millisecondsInHour
+    site.phone.appState.setStatus("active")
+    await advanceTime(40_000)
+
+    expect(app.locks.all.map((lock) => lock.minutesSinceSeen)).toEqual(Array(20).fill(0))
+  })
+
+  test("one whose command was not answered is synced again without the interval", async () => {
+    const locks = site.addPairedLocks(20)
+    const app = await launchStores(site.phone)
+    await advanceTime(40_000)
+    const [lock, ...otherLocks] = locks
+    site.radio.dropAfterPackets(lock.serial, "to_phone", 0)
+
+    await waitForResult(app.commands.send(app.getModel(lock), "unlock"))
+    await waitForResult(app.quickActions.run("lock", otherLocks.map(app.getModel), null))
+    await advanceTime(20_000)
+
+    expect(app.getModel(lock).record.state).toBe("unlocked")
+  })
+
   test("an open detail screen gets a connection", async () => {
     const locks = site.addPairedLocks(20)
     const app = await launchStores(site.phone)
@@ -148,6 +176,32 @@ test("failed attempts back off by 2, 4, 8 and then 30 seconds", async () => {
   expect(delays).toEqual([2_000, 4_000, 8_000, 30_000, 30_000])
 })
 
+describe("a lock that drops each connection", () => {
+  async function measureReconnectSeconds(sessionDurationMs) {
+    const lock = site.addPairedLock()
+    const app = await launchStores(site.phone)
+    await app.waitUntilConnected(lock)
+    const delaysSeconds = []
+    for (let index = 0; index < 4; index += 1) {
+      await advanceTime(sessionDurationMs)
+      site.radio.dropConnections(lock.serial)
+      await advanceTime(100)
+      const delayMs = await waitUntil(() => app.getModel(lock).connection === "connecting")
+      delaysSeconds.push(Math.round(delayMs / 1_000))
+      await app.waitUntilConnected(lock)
+    }
+    return delaysSeconds
+  }
+
+  test("after a second gets a growing backoff", async () => {
+    expect(await measureReconnectSeconds(1_000)).toEqual([2, 4, 8, 30])
+  })
+
+  test("after a minute gets the shortest backoff each time", async () => {
+    expect(await measureReconnectSeconds(60_000)).toEqual([2, 2, 2, 2])
+  })
+})
+
 test("connections close in the background", async () => {
   const lock = site.addPairedLock()
   const app = await launchStores(site.phone)
@@ -198,6 +252,14 @@ test("a permission granted in the phone's settings takes effect on return", asyn
   await advanceTime(2_000)
 
   expect(app.getModel(lock).connection).toBe("connected")
+})
+
+test("a failed permission check offers the permission request", async () => {
+  jest.spyOn(site.phone.bluetoothPermission, "check").mockRejectedValue(new Error("no activity"))
+
+  const app = await launchStores(site.phone)
+
+  expect(app.bluetooth.status).toBe("permission_needed")
 })
 
 test("an idle connection causes no storage write", async () => {

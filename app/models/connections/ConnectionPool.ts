@@ -175,10 +175,11 @@ export class ConnectionPool {
 
   private getNextStep(): PoolStep | null {
     const nowMs = this.clock.getMonotonicTimeMs()
+    const times = { nowMs, wallTimeMs: this.clock.getWallTimeMs() }
     const requestsByLock = new Map([...this.requests].map((request) => [request.lock, request]))
     const entries = this.locks.all.flatMap((lock) => {
       const advertisement = this.scan.getAdvertisement(lock.serial)
-      return createPoolEntry(lock, advertisement, requestsByLock.get(lock), nowMs) ?? []
+      return createPoolEntry(lock, advertisement, requestsByLock.get(lock), times) ?? []
     })
     const isPastDelay = nowMs - (this.startedAtMs ?? nowMs) >= AUTO_CONNECT_DELAY_MS
     return getNextPoolStep(entries, {

@@ -12,6 +12,8 @@ export class PoolLink {
   /** The number of `withConnection` calls in progress. */
   leaseCount = 0
   watcherCount = 0
+  openedAtMs = -Infinity
+  /** Failed attempts and short-lived sessions in a row. */
   failureCount = 0
   retryAtMs = -Infinity
   /** True from the start of a session until `SyncStore` has caught up with the lock. */

@@ -18,6 +18,9 @@ import { Emitter, type Unsubscribe } from "core/utils/Emitter"
 
 import type { ScanStore } from "./ScanStore"
 
+/** A session that is lost sooner than this does not reset the backoff. */
+const STABLE_SESSION_MS = 10_000
+
 export type SessionEvent =
   | { type: "opened" | "status"; lock: LockModel }
   | { type: "failed"; lock: LockModel; error: unknown }
@@ -91,17 +94,25 @@ export class SessionStore {
   /** Takes over a session that the transport has already opened. */
   adopt(lock: LockModel, bleId: string, session: LockSession): void {
     lock.link.activate("open", bleId)
-    lock.link.clearBackoff()
+    lock.link.openedAtMs = this.clock.getMonotonicTimeMs()
     this.locks.report(lock, getSessionFields(bleId, session, this.clock.getWallTimeMs()))
     this.updateCountdown(lock, session.status)
     this.events.emit({ type: "opened", lock })
   }
 
   close(lock: LockModel): void {
-    if (lock.link.bleId !== null) {
-      this.transport.disconnect(lock.link.bleId)
-      this.resetLink(lock)
+    const { link } = lock
+    if (link.bleId === null) {
+      return
     }
+    this.transport.disconnect(link.bleId)
+    if (link.state === "open") {
+      link.clearBackoff()
+      if (!link.isSyncing) {
+        link.syncedAtMs = this.clock.getMonotonicTimeMs()
+      }
+    }
+    this.resetLink(lock)
   }
 
   /** Makes the next session start from the stored credential, as soon as the pool allows. */
@@ -129,12 +140,17 @@ export class SessionStore {
   }
 
   private handleFailure(lock: LockModel, error: unknown): void {
+    const { link } = lock
+    const nowMs = this.clock.getMonotonicTimeMs()
+    const wasStable = link.state === "open" && nowMs - link.openedAtMs >= STABLE_SESSION_MS
     this.resetLink(lock)
-    lock.link.failureCount += 1
+    link.failureCount = wasStable ? 1 : link.failureCount + 1
+    // An unanswered command may have changed the state.
+    link.syncedAtMs = -Infinity
     const accessProblem = getAccessProblem(error)
     // A refusal can be forged, so the credential is kept and tried again, though rarely.
-    const backoffMs = accessProblem ? SYNC_INTERVAL_MS : getBackoffMs(lock.link.failureCount)
-    lock.link.retryAtMs = this.clock.getMonotonicTimeMs() + backoffMs
+    const backoffMs = accessProblem ? SYNC_INTERVAL_MS : getBackoffMs(link.failureCount)
+    link.retryAtMs = nowMs + backoffMs
     if (accessProblem && accessProblem !== lock.record.accessProblem) {
       this.locks.report(lock, { accessProblem })
     }
@@ -147,9 +163,6 @@ export class SessionStore {
   private resetLink(lock: LockModel): void {
     if (lock.link.state === "open") {
       this.locks.report(lock, { lastSeenAt: this.clock.getWallTimeMs() })
-      if (!lock.link.isSyncing) {
-        lock.link.syncedAtMs = this.clock.getMonotonicTimeMs()
-      }
     }
     lock.link.reset()
     lock.setRelockTime(null)

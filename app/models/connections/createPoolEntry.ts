@@ -11,7 +11,7 @@ export function createPoolEntry(
   lock: LockModel,
   advertisement: ReceivedAdvertisement | undefined,
   request: SessionRequest | undefined,
-  nowMs: number,
+  { nowMs, wallTimeMs }: { nowMs: number; wallTimeMs: number },
 ): PoolEntry | null {
   const { link, record } = lock
   const linkState = link.state
@@ -28,7 +28,8 @@ export function createPoolEntry(
     isLeased: link.leaseCount > 0,
     isWatched: link.watcherCount > 0,
     isSyncing: link.isSyncing,
-    syncAgeMs: nowMs - link.syncedAtMs,
+    // The monotonic clock pauses while the phone sleeps.
+    syncAgeMs: Math.max(nowMs - link.syncedAtMs, wallTimeMs - (record.lastSeenAt ?? -Infinity)),
     lastUsedAt: record.lastUsedAt,
   }
 }
