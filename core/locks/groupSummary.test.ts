@@ -2,7 +2,7 @@ import { summarizeGroup } from "./groupSummary"
 import type { LockState } from "./lock"
 
 function createLock(state: LockState, isReachable = true) {
-  return { record: { state }, isReachable }
+  return { record: { state }, isReachable, hasRecentState: true }
 }
 
 test("a group of reachable, locked locks is all locked", () => {

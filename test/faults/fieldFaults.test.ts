@@ -1,5 +1,8 @@
 /** Faults that are common in lock apps, each reproduced against the simulator. */
 
+import { millisecondsInDay } from "date-fns/constants"
+
+import { summarizeGroup } from "core/locks/groupSummary"
 import { seedLock, seedSettings } from "dev/fixtures/seedPhone"
 import { launchStores } from "test/launchStores"
 import { TestSite } from "test/TestSite"
@@ -94,6 +97,16 @@ describe("state", () => {
     const { model } = await launchConnected()
 
     expect(model.record.state).toBe("unlocked")
+  })
+
+  test("a group is not all locked until a lock with an old state has reported", async () => {
+    site.phone.clock.wallTimeOffsetMs = millisecondsInDay
+    const app = await launchStores(site.phone)
+    await waitUntil(() => app.getModel(lock).isReachable)
+    expect(summarizeGroup(app.locks.all)).toEqual([{ type: "unknown", count: 1 }])
+
+    await app.waitUntilConnected(lock)
+    expect(summarizeGroup(app.locks.all)).toEqual([{ type: "all_locked", count: 1 }])
   })
 
   test("a failed connection keeps the last state and its age", async () => {

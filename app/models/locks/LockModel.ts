@@ -5,8 +5,12 @@ import { PoolLink } from "app/models/connections/PoolLink"
 import type { ScanStore } from "app/models/connections/ScanStore"
 import type { SettingsStore } from "app/models/settings/SettingsStore"
 import type { TimeStore } from "app/models/system/TimeStore"
+import { SYNC_INTERVAL_MS } from "core/connections/poolRules"
 import type { AccessProblem, ConnectionState, Lock } from "core/locks/lock"
 import { isShareExpired } from "core/sharing/shareExpiry"
+
+/** Twice the interval at which the pool syncs a lock that is in range. */
+const RECENT_STATE_MINUTES = (2 * SYNC_INTERVAL_MS) / 60_000
 
 export interface LockContext {
   bluetooth: BluetoothStore
@@ -41,6 +45,7 @@ export class LockModel {
       isLowBattery: computed,
       relockInSeconds: computed,
       minutesSinceSeen: computed,
+      hasRecentState: computed,
       assignFields: action,
       setRelockTime: action,
     })
@@ -99,6 +104,10 @@ export class LockModel {
     }
     const ageMs = this.context.time.getWallTimeMs() - this.record.lastSeenAt
     return Math.max(0, Math.floor(ageMs / 60_000))
+  }
+
+  get hasRecentState(): boolean {
+    return this.minutesSinceSeen !== null && this.minutesSinceSeen < RECENT_STATE_MINUTES
   }
 
   assignFields(fields: Partial<Lock>): void {

@@ -246,3 +246,48 @@ test("the PIN replaces a missing credential", async () => {
   expect(model.accessProblem).toBeNull()
   expect(site.phone.keyValueStorage.entries.get(getLockKey(model.id))).not.toContain("missing")
 })
+
+test("a stored lock reconnects with its credential after a wrong PIN", async () => {
+  const lock = site.addPairedLock()
+  const app = await launchStores(site.phone)
+  await app.waitUntilConnected(lock)
+  const model = app.getModel(lock)
+
+  await expect(waitForResult(app.pairing.restoreAccess(model, WRONG_PIN))).rejects.toThrow()
+  await advanceTime(2_000)
+
+  expect(model.connection).toBe("connected")
+})
+
+test("the log of a lock that was reset is read from its start after entering the PIN", async () => {
+  const lock = site.addLock()
+  const factorySnapshot = lock.createSnapshot()
+  lock.appendLogEntries([1, 2].map((index) => ({ at: Date.now() - index, action: "lock" })))
+  const app = await launchStores(site.phone)
+  const model = await addLock(app, lock)
+  await app.waitUntilConnected(lock)
+  lock.restoreSnapshot(factorySnapshot)
+  lock.appendLogEntries([{ at: Date.now(), action: "unlock" }])
+  await waitUntil(() => model.accessProblem === "revoked")
+  await advanceTime(1_000)
+
+  await waitForResult(app.pairing.restoreAccess(model, lock.pins.user))
+  await app.waitUntilConnected(lock)
+
+  const events = await app.activity.getEvents(model.id)
+  expect(events.map(({ action }) => action)).toEqual(["unlock", "lock", "lock"])
+})
+
+test("adding a lock whose record is unreadable leaves that record unchanged", async () => {
+  const lock = site.addPairedLock()
+  const key = getLockKey(`lock-${lock.serial}`)
+  site.phone.keyValueStorage.entries.set(key, "{")
+  const app = await launchStores(site.phone)
+
+  const model = await addLock(app, lock)
+
+  expect([model.connection, site.phone.keyValueStorage.entries.get(key)]).toEqual([
+    "connected",
+    "{",
+  ])
+})
