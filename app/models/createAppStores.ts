@@ -52,9 +52,17 @@ export function createAppStores(services: AppServices): AppStores {
   const sync = new SyncStore(transport, sessions, activity, storage)
 
   const sender = new CommandSender(services, pool, activity, lifecycle)
-  const adminSessions = new AdminSessionStore(clock, locks, lifecycle)
-  const admin = new AdminStore(transport, time, adminSessions, pool, locks, activity)
-  const issuedShares = new IssuedShareStore(transport, database, time, locks, sync, activity)
+  const adminSessions = new AdminSessionStore(locks, lifecycle)
+  const issuedShares = new IssuedShareStore(
+    transport,
+    database,
+    time,
+    locks,
+    sync,
+    activity,
+    storage,
+  )
+  const admin = new AdminStore(transport, time, adminSessions, pool, locks, activity, issuedShares)
 
   return {
     time,

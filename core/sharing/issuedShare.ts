@@ -1,6 +1,8 @@
 import { z } from "zod"
 
 import type { Lock } from "core/locks/lock"
+import { truncateLabel } from "core/protocol/labels"
+import type { Grant } from "core/transport/lockTypes"
 
 import { isShareExpired } from "./shareExpiry"
 
@@ -71,4 +73,20 @@ export function getSharedLockStatus(
     return "not_revocable"
   }
   return share.isRevocationRequested ? "revocation_pending" : "active"
+}
+
+/**
+ * A grant does not carry its share's id, so it is matched by expiry and label. Returns undefined
+ * unless exactly one of `shares` matches.
+ */
+export function findShareOfGrant(
+  shares: readonly IssuedShare[],
+  { expiresAt, label }: Grant,
+): IssuedShare | undefined {
+  const candidates = shares.filter((share) => share.expiresAt === expiresAt)
+  const named = candidates.filter(
+    ({ recipient }) => recipient && truncateLabel(recipient) === label,
+  )
+  const matches = named.length > 0 ? named : candidates.filter(({ recipient }) => !recipient)
+  return matches.length === 1 ? matches[0] : undefined
 }

@@ -5,7 +5,6 @@ import type { LockStore } from "app/models/locks/LockStore"
 import type { LifecycleStore } from "app/models/system/LifecycleStore"
 import { combineUnsubscribes } from "app/utils/combineUnsubscribes"
 import { LockError } from "core/transport/LockError"
-import type { Clock } from "core/utils/Clock"
 import type { Unsubscribe } from "core/utils/Emitter"
 
 const IDLE_TIMEOUT_MS = 5 * 60_000
@@ -15,7 +14,6 @@ export type PinInvalidation = "rejected" | "change_unconfirmed"
 
 interface AdminSession {
   pin: string
-  verifiedAt: number
   runningTaskCount: number
   idleTimer?: ReturnType<typeof setTimeout>
 }
@@ -26,7 +24,6 @@ export class AdminSessionStore {
   private readonly invalidationsByLockId = observable.map<string, PinInvalidation>()
 
   constructor(
-    private readonly clock: Clock,
     private readonly locks: LockStore,
     private readonly lifecycle: LifecycleStore,
   ) {
@@ -56,7 +53,7 @@ export class AdminSessionStore {
   openSession(lock: LockModel, pin: string): void {
     this.endSession(lock)
     this.invalidationsByLockId.delete(lock.id)
-    const session = { pin, verifiedAt: this.clock.getWallTimeMs(), runningTaskCount: 0 }
+    const session = { pin, runningTaskCount: 0 }
     this.sessionsByLockId.set(lock.id, session)
     this.restartIdleTimer(lock, session)
   }

@@ -3,6 +3,7 @@ import type { ActivityStore, AppAction } from "app/models/activity/ActivityStore
 import type { ConnectionPool } from "app/models/connections/ConnectionPool"
 import type { LockModel } from "app/models/locks/LockModel"
 import type { LockStore } from "app/models/locks/LockStore"
+import type { IssuedShareStore } from "app/models/sharing/IssuedShareStore"
 import type { TimeStore } from "app/models/system/TimeStore"
 import { isLockError } from "core/transport/LockError"
 import type { LockTransport } from "core/transport/LockTransport"
@@ -25,6 +26,7 @@ export class AdminStore {
     private readonly pool: ConnectionPool,
     private readonly locks: LockStore,
     private readonly activity: ActivityStore,
+    private readonly issuedShares: IssuedShareStore,
   ) {}
 
   /** Seconds until the PIN prompt accepts another entry, or 0. Observable. */
@@ -97,11 +99,16 @@ export class AdminStore {
     return this.withAdminRights(lock, (bleId) => this.transport.listGrants(bleId))
   }
 
-  revokeGrant(lock: LockModel, { grantId, label }: Grant): Promise<AdminChangeOutcome> {
-    const detail = translate("events.accessRevoked", { label })
-    return this.sendChange(lock, { action: "settings", detail }, (bleId) =>
-      this.transport.revokeGrant(bleId, grantId),
+  /** `issuer` is the grant that issued `grant`, if `grant` is a share. */
+  async revokeGrant(lock: LockModel, grant: Grant, issuer?: Grant): Promise<AdminChangeOutcome> {
+    const detail = translate("events.accessRevoked", { label: grant.label })
+    const outcome = await this.sendChange(lock, { action: "settings", detail }, (bleId) =>
+      this.transport.revokeGrant(bleId, grant.grantId),
     )
+    if (outcome === "confirmed" && issuer?.isCaller) {
+      this.issuedShares.handleGrantRevocation(lock, grant)
+    }
+    return outcome
   }
 
   private setSettings(

@@ -48,7 +48,7 @@ export class GrantListStore {
 
   /** Removes `grant` and the shares that it issued, but only once the lock has confirmed. */
   async revoke(grant: Grant): Promise<AdminChangeOutcome> {
-    const outcome = await this.admin.revokeGrant(this.lock, grant)
+    const outcome = await this.admin.revokeGrant(this.lock, grant, this.findIssuer(grant))
     runInAction(() => {
       if (outcome === "unconfirmed") {
         this.unconfirmedGrant = grant

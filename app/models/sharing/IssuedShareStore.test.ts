@@ -1,6 +1,8 @@
 import { millisecondsInDay } from "date-fns/constants"
 
+import { GrantListStore } from "app/models/admin/GrantListStore"
 import { decodeShareText } from "core/sharing/shareUrl"
+import { LockError } from "core/transport/LockError"
 import { launchStores } from "test/launchStores"
 import { importShare, issueShare } from "test/shares"
 import { TestSite } from "test/TestSite"
@@ -131,6 +133,44 @@ describe("a revocation", () => {
     expect(getStatuses(office, share)).toEqual(Array(20).fill("revoked"))
   })
 
+  describe("whose confirmation cannot be stored", () => {
+    let lock, office, share
+    beforeEach(async () => {
+      lock = site.addPairedLock()
+      office = await launchStores(site.phone)
+      share = (await issueShare(office, [lock])).share
+      await office.issuedShares.revoke(share)
+      site.phone.keyValueStorage.faults.failAll("write")
+      await advanceTime(30_000)
+    })
+
+    test("is sent once", () => {
+      expect(lock.logEntries).toHaveLength(1)
+    })
+
+    test("is stored by the retry", async () => {
+      site.phone.keyValueStorage.faults.clear()
+      await advanceTime(10_000)
+      office.launcher.stop()
+
+      expect(getState(await launchStores(site.phone), share).status).toBe("revoked")
+    })
+  })
+
+  test("that a full lock refuses stays pending and is not repeated in that session", async () => {
+    const lock = site.addPairedLock()
+    const revokeShare = jest.spyOn(site.phone.lockTransport, "revokeShare")
+    revokeShare.mockRejectedValue(new LockError("table_full", "the share table is full"))
+    const office = await launchStores(site.phone)
+    const { share } = await issueShare(office, [lock])
+
+    await office.issuedShares.revoke(share)
+    await advanceTime(120_000)
+
+    expect(getState(office, share).status).toBe("revocation_pending")
+    expect(revokeShare).toHaveBeenCalledTimes(1)
+  })
+
   test("that cannot be stored rejects and leaves the share active", async () => {
     const lock = site.addPairedLock()
     const office = await launchStores(site.phone)
@@ -140,6 +180,35 @@ describe("a revocation", () => {
     await expect(office.issuedShares.revoke(share)).rejects.toMatchObject({ code: "write_failed" })
 
     expect(getState(office, share).status).toBe("active")
+  })
+})
+
+describe("revoking a share's grant", () => {
+  /** Issues a share without expiry to each of `recipients`, and revokes the first one's grant. */
+  async function revokeFirstGrant(recipients) {
+    const lock = site.addPairedLock()
+    const office = await launchStores(site.phone)
+    const created = await Promise.all(
+      recipients.map((recipient) => issueShare(office, [lock], { recipient, expiryDays: null })),
+    )
+    await (await launchRecipient("crew", created[0].url)).waitUntilConnected(lock)
+    const model = office.getModel(lock)
+    await waitForResult(office.admin.signIn(model, lock.pins.admin))
+    const list = new GrantListStore(office.admin, model)
+    await waitForResult(list.load())
+    await waitForResult(list.revoke(list.shares[0]))
+    return created.map(({ share }) => getState(office, share).status)
+  }
+
+  test.each([
+    ["Sam", "Kim", ""],
+    ["", "Kim", "Sam"],
+  ])("marks only the share for %j as revoked", async (...recipients) => {
+    expect(await revokeFirstGrant(recipients)).toEqual(["revoked", "active", "active"])
+  })
+
+  test("marks neither of two shares that the grant cannot tell apart", async () => {
+    expect(await revokeFirstGrant(["Sam", "Sam"])).toEqual(["active", "active"])
   })
 })
 

@@ -6,9 +6,11 @@ import type { ActivityStore } from "app/models/activity/ActivityStore"
 import type { SyncStore } from "app/models/connections/SyncStore"
 import type { LockModel } from "app/models/locks/LockModel"
 import type { LockStore } from "app/models/locks/LockStore"
+import type { StorageStore } from "app/models/system/StorageStore"
 import type { TimeStore } from "app/models/system/TimeStore"
 import {
   combineStatuses,
+  findShareOfGrant,
   getSharedLockStatus,
   type IssuedShare,
   issuedShareSchema,
@@ -19,6 +21,7 @@ import type { Database } from "core/storage/Database"
 import { getShareKey, isShareKey } from "core/storage/storageKeys"
 import { isLockError } from "core/transport/LockError"
 import type { LockTransport } from "core/transport/LockTransport"
+import type { Grant, LogEntry } from "core/transport/lockTypes"
 
 export interface SharedLockState {
   serial: string
@@ -44,6 +47,7 @@ export class IssuedShareStore {
     private readonly locks: LockStore,
     private readonly sync: SyncStore,
     private readonly activity: ActivityStore,
+    private readonly storage: StorageStore,
   ) {
     makeObservable(this, { all: computed })
     sync.addDelivery((lock, bleId) => this.deliverRevocations(lock, bleId))
@@ -86,7 +90,10 @@ export class IssuedShareStore {
   }
 
   add(share: IssuedShare): Promise<void> {
-    return this.database.runExclusive(() => this.write(share))
+    return this.database.runExclusive(async () => {
+      await this.write(share)
+      runInAction(() => this.sharesById.set(share.id, share))
+    })
   }
 
   /** Removes the record only. It does not end the access. */
@@ -99,12 +106,23 @@ export class IssuedShareStore {
 
   /** Stores the request. Each lock receives it when this phone next connects to that lock. */
   async revoke(share: IssuedShare): Promise<void> {
-    await this.update(share.id, () => ({ isRevocationRequested: true }))
+    await this.update(share.id, { isRevocationRequested: true })
     for (const { serial } of share.locks) {
       const lock = this.locks.findBySerial(serial)
       if (lock) {
         this.sync.requestSync(lock)
       }
+    }
+  }
+
+  /** Call it once `lock` has confirmed the revocation of a share that this phone issued. */
+  handleGrantRevocation(lock: LockModel, grant: Grant): void {
+    const liveShares = (["active", "revocation_pending"] as const)
+      .flatMap((status) => this.findByStatus(lock, status))
+      .map(({ share }) => share)
+    const share = findShareOfGrant(liveShares, grant)
+    if (share) {
+      this.markRevoked(share.id, lock)
     }
   }
 
@@ -121,7 +139,13 @@ export class IssuedShareStore {
   private async deliverRevocations(lock: LockModel, bleId: string): Promise<void> {
     for (const { share, sharedLock } of this.findByStatus(lock, "revocation_pending")) {
       try {
-        await this.deliverRevocation(lock, bleId, share, sharedLock)
+        const logEntry = await this.transport.revokeShare(
+          bleId,
+          sharedLock.shareId,
+          share.expiresAt,
+        )
+        this.recordRevocation(lock, share, logEntry)
+        this.markRevoked(share.id, lock)
       } catch (error) {
         // The revocation stays pending, and the rest of the sync goes on.
         if (!isLockError(error, "table_full")) {
@@ -131,13 +155,7 @@ export class IssuedShareStore {
     }
   }
 
-  private async deliverRevocation(
-    lock: LockModel,
-    bleId: string,
-    share: IssuedShare,
-    { shareId }: SharedLock,
-  ): Promise<void> {
-    const logEntry = await this.transport.revokeShare(bleId, shareId, share.expiresAt)
+  private recordRevocation(lock: LockModel, share: IssuedShare, logEntry: LogEntry | null): void {
     if (logEntry) {
       const detail = share.recipient
         ? translate("events.accessRevoked", { label: share.recipient })
@@ -145,27 +163,36 @@ export class IssuedShareStore {
       const event = { action: "settings", result: "ok", source: "app", detail, logEntry } as const
       this.activity.recordAction(lock, event)
     }
-    await this.update(share.id, ({ locks }) => ({
-      locks: locks.map((entry) =>
-        entry.shareId === shareId ? { ...entry, isRevoked: true } : entry,
-      ),
-    }))
   }
 
-  private update(
-    issuedShareId: string,
-    getChanges: (share: IssuedShare) => Partial<IssuedShare>,
-  ): Promise<void> {
+  /** Applies before it is stored, or else a failed write would make each sync resend the request. */
+  private markRevoked(issuedShareId: string, { serial }: LockModel): void {
+    const locks = this.findById(issuedShareId)?.locks.map((entry) =>
+      entry.serial === serial ? { ...entry, isRevoked: true } : entry,
+    )
+    this.assignFields(issuedShareId, { locks })
+    void this.storage.runRetryable(getShareKey(issuedShareId), () => this.update(issuedShareId, {}))
+  }
+
+  /** Applies `fields` only after they are stored. Does nothing if the share was removed. */
+  private update(issuedShareId: string, fields: Partial<IssuedShare>): Promise<void> {
     return this.database.runExclusive(async () => {
       const share = this.findById(issuedShareId)
       if (share) {
-        await this.write({ ...share, ...getChanges(share) })
+        await this.write({ ...share, ...fields })
+        this.assignFields(issuedShareId, fields)
       }
     })
   }
 
-  private async write(share: IssuedShare): Promise<void> {
-    await this.database.write({ [getShareKey(share.id)]: share })
-    runInAction(() => this.sharesById.set(share.id, share))
+  private assignFields(issuedShareId: string, fields: Partial<IssuedShare>): void {
+    const share = this.findById(issuedShareId)
+    if (share) {
+      runInAction(() => this.sharesById.set(share.id, { ...share, ...fields }))
+    }
+  }
+
+  private write(share: IssuedShare): Promise<void> {
+    return this.database.write({ [getShareKey(share.id)]: share })
   }
 }
