@@ -16,6 +16,9 @@ const ESM_PACKAGES = [
   "p-timeout",
 ]
 
+// A zone with daylight saving, so that the tests of local days cross a clock change.
+process.env.TZ = "Europe/London"
+
 module.exports = {
   preset: "@react-native/jest-preset",
   roots: ["app", "core", "dev", "test"],

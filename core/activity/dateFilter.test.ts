@@ -22,6 +22,13 @@ test("a custom range includes all of its first and last day", () => {
   expect(filterByTime(items, range)).toEqual([{ at: startAt }, { at: nextDayAt - 1 }])
 })
 
+test("the day on which daylight saving starts is 23 hours long", () => {
+  expect(getTimeRange({ firstDay: "2027-03-28", lastDay: "2027-03-28" }, NOW)).toEqual({
+    startAt: Date.parse("2027-03-28T00:00Z"),
+    endAt: Date.parse("2027-03-28T23:00Z") - 1,
+  })
+})
+
 test("moving one end of a range past the other moves both", () => {
   const range = { firstDay: "2027-01-05", lastDay: "2027-01-07" }
 
