@@ -3,9 +3,11 @@
 import { millisecondsInDay } from "date-fns/constants"
 
 import type { Model } from "./Model"
+import { setStorageLatency } from "./setStorageLatency"
 import { pickOption, type StepContext } from "./userSteps"
 
 const DELAYS_MS = [0, 700, 2_900, 4_000, 6_000]
+const STORAGE_LATENCIES_MS = [30, 150, 600]
 const STORAGE_NAMES = ["keyValueStorage", "credentialStorage"] as const
 
 export const FAULT_STEPS: Record<string, (context: StepContext) => void> = {
@@ -49,6 +51,10 @@ export const FAULT_STEPS: Record<string, (context: StepContext) => void> = {
   },
   failWrite({ phone, value }) {
     phone.services[pickOption(STORAGE_NAMES, value)].faults.failNext("write")
+  },
+  delayStorage({ phone, value }) {
+    const storage = phone.services[pickOption(STORAGE_NAMES, value)]
+    setStorageLatency(storage, pickOption(STORAGE_LATENCIES_MS, value))
   },
   killApp({ phone }) {
     phone.kill()

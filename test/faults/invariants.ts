@@ -1,5 +1,7 @@
 import difference from "lodash/difference"
 
+import { waitForResult } from "test/time"
+
 import type { Model } from "./Model"
 import type { ModelPhone } from "./ModelPhone"
 
@@ -73,7 +75,7 @@ export class InvariantChecker {
     expect([storedLock.connection, storedLock.record.state]).toEqual(["connected", lock.state])
     expect(app.issuedShares.findByStatus(storedLock, "revocation_pending")).toEqual([])
 
-    const events = await app.activity.getEvents(storedLock.id)
+    const events = await waitForResult(app.activity.getEvents(storedLock.id))
     const stored = events.flatMap(({ logSequence }) => logSequence ?? []).sort((a, b) => a - b)
     const logged = lock.logEntries.map(({ sequence }) => sequence)
     // A share reads only the entries from after its creation.
