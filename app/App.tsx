@@ -7,6 +7,7 @@ import { createAppStores } from "app/models/createAppStores"
 import { Launcher } from "app/models/Launcher"
 import { AppNavigation } from "app/navigators/AppNavigation"
 import { AppLockScreen } from "app/screens/appLock/AppLockScreen"
+import { BackgroundCover } from "app/screens/launch/BackgroundCover"
 import { ErrorBoundary } from "app/screens/launch/ErrorBoundary"
 import { FailureScreen } from "app/screens/launch/FailureScreen"
 import type { AppServices } from "app/services/AppServices"
@@ -15,7 +16,7 @@ export const App = observer(function App({ services }: { services: AppServices }
   const [context] = useState(() => ({ services, stores: createAppStores(services) }))
   const [launcher] = useState(() => new Launcher(context.stores, services.crashReporter))
   const { status } = launcher
-  const isLocked = status === "ready" && context.stores.appLock.isLocked
+  const { appLock, lifecycle } = context.stores
 
   useEffect(() => {
     void launcher.start()
@@ -28,10 +29,17 @@ export const App = observer(function App({ services }: { services: AppServices }
     }
   }, [status, services])
 
+  function renderCover(): ReactElement | null {
+    if (appLock.isLocked) {
+      return <AppLockScreen />
+    }
+    return appLock.isEnabled && !lifecycle.isForeground ? <BackgroundCover /> : null
+  }
+
   return (
     <AppContext value={context}>
       <ErrorBoundary services={services}>
-        <UiProvider cover={isLocked ? <AppLockScreen /> : null}>
+        <UiProvider cover={status === "ready" ? renderCover() : null}>
           {status === "ready" && <AppNavigation />}
           {status === "failed" && (
             <FailureScreen cause="launch" onRetry={() => void launcher.start()} />

@@ -17,6 +17,7 @@ import { LicensesScreen } from "app/screens/settings/LicensesScreen"
 import { ShareLocksScreen } from "app/screens/share/ShareLocksScreen"
 
 import type { RootParams } from "./routes"
+import { ScreenFocusProvider } from "./ScreenFocusProvider"
 import { TabNavigator } from "./TabNavigator"
 
 const Stack = createNativeStackNavigator<RootParams>()
@@ -24,7 +25,10 @@ const Stack = createNativeStackNavigator<RootParams>()
 /** No screen is a native modal, because iOS draws those above the app lock. */
 export function RootNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="AddLock" component={AddLockScreen} />
       <Stack.Screen name="PairLock" component={PairLockScreen} />

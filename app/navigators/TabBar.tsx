@@ -23,9 +23,6 @@ const TABS: { name: keyof TabParams; icon: IconName; selectedIcon: IconName }[] 
   { name: "Settings", icon: "gear", selectedIcon: "gear-fill" },
 ]
 
-/** Four labels must share the narrowest screen. */
-const MAX_LABEL_SCALE = 1.4
-
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles()
   return (
@@ -44,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={styles.tab}
           >
             <Icon name={isSelected ? selectedIcon : icon} color={color} />
-            <Text preset="tab" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+            <Text preset="tab" color={color}>
               {label}
             </Text>
           </Touchable>

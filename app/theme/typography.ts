@@ -1,7 +1,7 @@
 import type { TextStyle } from "react-native"
 
 /** PostScript names. Never add `fontWeight`: Android would substitute the system font. */
-export const fonts = {
+const fonts = {
   regular: "Inter-Regular",
   medium: "Inter-Medium",
   semiBold: "Inter-SemiBold",
@@ -23,3 +23,6 @@ export const typography = {
 } satisfies Record<string, TextStyle>
 
 export type TextPreset = keyof typeof typography
+
+/** The limits of the phone's text size setting. Titles and fixed bars grow less than body text. */
+export const maxFontScales = { body: 2, title: 1.6, bar: 1.4 } as const

@@ -16,7 +16,7 @@ export const AppLockNotice = observer(function AppLockNotice(): ReactElement | n
   }
   return appLock.hasUnavailableNotice ? (
     <Banner
-      tone="unlocked"
+      tone="neutral"
       title={translate("appLock.notice.title")}
       message={translate("appLock.notice.message")}
       onDismiss={() => run(() => appLock.dismissNotice())}

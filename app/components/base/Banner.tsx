@@ -14,6 +14,8 @@ import { Stack } from "./Stack"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
 
+const ICON_SIZE = 20
+const PADDING = 14
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: "info-fill",
   primary: "check-circle-fill",
@@ -43,6 +45,8 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme()
   const { foreground, tint } = toneColors[tone]
+  const emphasisColor = tone === "neutral" ? "text" : foreground
+  const contentStyle = [styles.content, onDismiss && styles.dismissibleContent]
   const label = title ? `${title}. ${message}` : message
   useAnnouncement(tone === "neutral" ? null : label)
   const content = (
@@ -50,11 +54,11 @@ export function Banner({
       <Icon name={icon} size={ICON_SIZE} color={foreground} />
       <Stack isFlexible gap="xxs">
         {title ? (
-          <Text preset="labelStrong" color={foreground}>
+          <Text preset="labelStrong" color={emphasisColor}>
             {title}
           </Text>
         ) : null}
-        <Text preset={title ? "caption" : "label"} color={title ? "text" : foreground}>
+        <Text preset={title ? "caption" : "label"} color={title ? "text" : emphasisColor}>
           {message}
         </Text>
       </Stack>
@@ -64,14 +68,14 @@ export function Banner({
     <View style={[styles.banner, { backgroundColor: colors[tint] }]}>
       <View style={styles.header}>
         {onPress ? (
-          <Touchable aria-label={label} onPress={onPress} style={styles.content}>
+          <Touchable aria-label={label} onPress={onPress} style={contentStyle}>
             {content}
             <View style={styles.chevron}>
               <Icon name="caret-right" size={16} color={foreground} />
             </View>
           </Touchable>
         ) : (
-          <View accessible role={tone === "error" ? "alert" : "status"} style={styles.content}>
+          <View accessible role={tone === "error" ? "alert" : "status"} style={contentStyle}>
             {content}
           </View>
         )}
@@ -97,9 +101,6 @@ export function Banner({
   )
 }
 
-const ICON_SIZE = 20
-const PADDING = 14
-
 const styles = StyleSheet.create({
   banner: { borderRadius: radii.md },
   header: { flexDirection: "row", alignItems: "flex-start" },
@@ -110,6 +111,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     padding: PADDING,
   },
+  dismissibleContent: { paddingRight: 0 },
   chevron: { alignSelf: "center" },
   action: {
     flexDirection: "row",

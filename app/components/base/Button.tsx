@@ -11,7 +11,8 @@ import { Spinner } from "./Spinner"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
 
-type ButtonPreset = "primary" | "secondary" | "plain" | "destructive" | "plainDestructive"
+type ButtonPreset =
+  "primary" | "tinted" | "secondary" | "plain" | "destructive" | "plainDestructive"
 
 interface ButtonColors {
   content: ColorName
@@ -21,6 +22,7 @@ interface ButtonColors {
 
 const PRESET_COLORS: Record<ButtonPreset, ButtonColors> = {
   primary: { content: "onFill", fill: "primary" },
+  tinted: { content: "primary", fill: "primaryTint" },
   secondary: { content: "text", fill: "card", border: "fieldBorder" },
   plain: { content: "primary" },
   destructive: { content: "onFill", fill: "error" },

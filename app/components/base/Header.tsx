@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native"
 
 import { translate } from "app/i18n/translate"
 import { sizes, spacing } from "app/theme/spacing"
+import { maxFontScales } from "app/theme/typography"
 
 import { IconButton } from "./IconButton"
 import { Text } from "./Text"
@@ -11,34 +12,35 @@ interface HeaderProps {
   title: string
   subtitle?: string
   onBack?: () => void
-  backPreset?: "back" | "close"
   action?: ReactNode
 }
 
-export function Header({
-  title,
-  subtitle,
-  onBack,
-  backPreset = "back",
-  action,
-}: HeaderProps): ReactElement {
+export function Header({ title, subtitle, onBack, action }: HeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.side}>
         {onBack && (
-          <IconButton
-            icon={backPreset === "back" ? "caret-left" : "x"}
-            label={translate(`common.${backPreset}`)}
-            onPress={onBack}
-          />
+          <IconButton icon="caret-left" label={translate("common.back")} onPress={onBack} />
         )}
       </View>
       <View style={styles.title}>
-        <Text role="heading" preset="headline" align="center" numberOfLines={2}>
+        <Text
+          role="heading"
+          preset="headline"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScales.bar}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text preset="caption" color="textSecondary" align="center" numberOfLines={2}>
+          <Text
+            preset="caption"
+            color="textSecondary"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScales.bar}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -56,6 +58,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   side: { flexGrow: 1, flexBasis: 0, flexDirection: "row", minWidth: sizes.touchTarget },
-  title: { maxWidth: "50%" },
+  title: { flexShrink: 1, paddingHorizontal: spacing.xs },
   action: { justifyContent: "flex-end" },
 })

@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps } from "react-native"
 
 import { sizes } from "app/theme/spacing"
 import { createThemedStyles, useTheme } from "app/theme/theme"
-import { typography } from "app/theme/typography"
+import { maxFontScales, typography } from "app/theme/typography"
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>
@@ -17,13 +17,14 @@ export function Input({ style, onFocus, ...props }: InputProps): ReactElement {
   const sheet = useBottomSheetInternal(true)
   return (
     <TextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales.body}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       {...props}
       style={[styles.input, style]}
       onFocus={(event) => {
-        // A sheet rises above the keyboard only once it knows the focused input.
+        // A sheet rises above the keyboard only once it knows the focused input. This is the
+        // library's documented alternative to `BottomSheetTextInput`, which throws outside a sheet.
         const { target } = event.nativeEvent
         sheet?.animatedKeyboardState.set((state) => ({ ...state, target }))
         onFocus?.(event)

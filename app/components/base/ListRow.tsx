@@ -1,7 +1,5 @@
 import type { ReactElement, ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
-
-import { spacing } from "app/theme/spacing"
+import { View } from "react-native"
 
 import { Icon } from "./Icon"
 import { getRowLabel, RowContent, type RowContentProps } from "./RowContent"
@@ -13,8 +11,6 @@ interface ListRowProps extends RowContentProps {
   hasChevron?: boolean
   /** A non-interactive decoration before the chevron. */
   trailing?: ReactNode
-  /** A control beside the row, outside the row's own touch target. */
-  accessory?: ReactNode
 }
 
 export function ListRow({
@@ -22,48 +18,33 @@ export function ListRow({
   onLongPress,
   hasChevron,
   trailing,
-  accessory,
   ...content
 }: ListRowProps): ReactElement {
-  const isChevronShown =
-    hasChevron ?? (onPress !== undefined && !accessory && !content.isDestructive)
+  const isChevronShown = hasChevron ?? (onPress !== undefined && !content.isDestructive)
   const body = (
     <RowContent {...content}>
       {trailing}
       {isChevronShown && <Icon name="caret-right" size={16} color="textSecondary" />}
     </RowContent>
   )
-  return (
-    <View style={styles.row}>
-      {onPress ? (
-        <Touchable
-          feedback="highlight"
-          aria-label={getRowLabel(content)}
-          disabled={content.isDisabled}
-          onPress={onPress}
-          onLongPress={onLongPress}
-          style={styles.body}
-        >
-          {body}
-        </Touchable>
-      ) : (
-        <View
-          accessible
-          role="group"
-          aria-label={getRowLabel(content)}
-          aria-disabled={content.isDisabled}
-          style={styles.body}
-        >
-          {body}
-        </View>
-      )}
-      {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
+  return onPress ? (
+    <Touchable
+      feedback="highlight"
+      aria-label={getRowLabel(content)}
+      disabled={content.isDisabled}
+      onPress={onPress}
+      onLongPress={onLongPress}
+    >
+      {body}
+    </Touchable>
+  ) : (
+    <View
+      accessible
+      role="group"
+      aria-label={getRowLabel(content)}
+      aria-disabled={content.isDisabled}
+    >
+      {body}
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
-  body: { flex: 1 },
-  accessory: { paddingRight: spacing.md, paddingVertical: spacing.xs },
-})

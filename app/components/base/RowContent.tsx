@@ -26,13 +26,14 @@ export interface RowContentProps {
   accessibilityLabel?: string
 }
 
+/** Lists the texts in the order drawn, so that voice control can match the label. */
 export function getRowLabel({
   accessibilityLabel,
   title,
   subtitle,
   value,
 }: RowContentProps): string {
-  return accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(", ")
+  return accessibilityLabel ?? [title, value, subtitle].filter(Boolean).join(", ")
 }
 
 /** The layout that all rows share. `children` trail the text. */

@@ -1,9 +1,10 @@
 import { Portal } from "@gorhom/portal"
-import { type ReactElement, type ReactNode, useEffect, useId, useState } from "react"
+import { type ReactElement, type ReactNode, useContext, useEffect, useId, useState } from "react"
 import { Keyboard } from "react-native"
 
 import { timing } from "app/theme/timing"
 
+import { ScreenFocusContext } from "./ScreenFocusContext"
 import { SHEET_HOST_NAME } from "./sheetContexts"
 import { SheetSurface, type SheetSurfaceProps } from "./SheetSurface"
 
@@ -12,11 +13,13 @@ import { SheetSurface, type SheetSurfaceProps } from "./SheetSurface"
  * `isOpen` is the only source of truth, which the imperative `BottomSheetModal` cannot offer.
  */
 export function SheetPortal({
-  isOpen,
+  isOpen: isRequested,
   children,
   ...props
 }: SheetSurfaceProps): ReactElement | null {
   const id = useId()
+  // The host is above the navigator, so the sheet would hide a screen that an incoming link opens.
+  const isOpen = useContext(ScreenFocusContext) && isRequested
   // Callers often clear their data on close, so a closing sheet keeps its last content.
   const [content, setContent] = useState<ReactNode>(null)
   const [wasOpen, setWasOpen] = useState(false)

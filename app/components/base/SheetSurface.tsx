@@ -47,6 +47,7 @@ export function SheetSurface({
 
   return (
     <View
+      collapsable={false}
       role="dialog"
       aria-label={label}
       aria-modal={isTopmost}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 
 import { sizes, spacing } from "app/theme/spacing"
+import { maxFontScales } from "app/theme/typography"
 
 import { Row } from "./Row"
 import { Stack } from "./Stack"
@@ -17,11 +18,11 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps): ReactEl
   return (
     <View style={styles.header}>
       <Stack isFlexible style={styles.titles}>
-        <Text role="heading" preset="largeTitle" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" preset="largeTitle">
           {title}
         </Text>
         {subtitle ? (
-          <Text preset="caption" color="textSecondary">
+          <Text preset="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScales.bar}>
             {subtitle}
           </Text>
         ) : null}

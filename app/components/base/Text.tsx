@@ -3,7 +3,13 @@ import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } fro
 
 import type { ColorName } from "app/theme/colors"
 import { useTheme } from "app/theme/theme"
-import { type TextPreset, typography } from "app/theme/typography"
+import { maxFontScales, type TextPreset, typography } from "app/theme/typography"
+
+const PRESET_MAX_FONT_SCALES: Partial<Record<TextPreset, number>> = {
+  largeTitle: maxFontScales.bar,
+  title: maxFontScales.title,
+  tab: maxFontScales.bar,
+}
 
 interface TextProps extends NativeTextProps {
   preset?: TextPreset
@@ -24,7 +30,7 @@ export function Text({
   const { colors } = useTheme()
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={PRESET_MAX_FONT_SCALES[preset] ?? maxFontScales.body}
       {...props}
       style={[
         styles.text,

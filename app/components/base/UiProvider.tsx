@@ -1,6 +1,6 @@
 import { PortalHost, PortalProvider } from "@gorhom/portal"
 import { type ReactElement, type ReactNode, useEffect, useState } from "react"
-import { Keyboard, StatusBar, StyleSheet, View } from "react-native"
+import { BackHandler, Keyboard, StatusBar, StyleSheet, View } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 
@@ -23,7 +23,8 @@ export function UiProvider({ cover, children }: UiProviderProps): ReactElement {
   const [openSheetIds, setOpenSheetIds] = useState<string[]>([])
   const isCovered = Boolean(cover)
 
-  useAndroidBack(isCovered)
+  // Back leaves the app instead of navigating the hidden screens.
+  useAndroidBack(isCovered, () => BackHandler.exitApp())
   useEffect(() => {
     if (isCovered) Keyboard.dismiss()
   }, [isCovered])

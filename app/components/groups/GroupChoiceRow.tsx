@@ -5,6 +5,7 @@ import { ListRow } from "app/components/base/ListRow"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 
+import { getGroupName } from "./groupLabels"
 import { GroupPickerSheet } from "./GroupPickerSheet"
 
 interface GroupChoiceRowProps {
@@ -24,7 +25,7 @@ export const GroupChoiceRow = observer(function GroupChoiceRow({
       <ListRow
         icon="folder"
         title={translate("status.group")}
-        value={groups.findById(groupId)?.name ?? translate("status.ungrouped")}
+        value={getGroupName(groups, groupId)}
         hasChevron
         onPress={() => setIsOpen(true)}
       />

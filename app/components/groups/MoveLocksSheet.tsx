@@ -8,6 +8,7 @@ import { useAppStores } from "app/models/AppContext"
 import type { LockModel } from "app/models/locks/LockModel"
 import { useAsyncAction } from "app/utils/useAsyncAction"
 
+import { getGroupName } from "./groupLabels"
 import { GroupPickerSheet } from "./GroupPickerSheet"
 
 interface MoveLocksSheetProps {
@@ -26,7 +27,7 @@ export const MoveLocksSheet = observer(function MoveLocksSheet({
 
   async function moveLocks(groupId: string | null): Promise<void> {
     await groups.moveLocks(locks, groupId)
-    const name = groups.findById(groupId)?.name ?? translate("status.ungrouped")
+    const name = getGroupName(groups, groupId)
     showToast(translate("status.movedTo", { name }))
     onClose()
   }

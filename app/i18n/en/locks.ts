@@ -5,7 +5,7 @@ export const locks = {
   search: "Search locks",
   empty: {
     title: "No locks yet",
-    message: "Stand by your lock and have its PIN ready.",
+    message: "Make this phone your key. Stand by your lock and have its PIN ready.",
     paste: "Paste a share link",
   },
   unreadable: {

@@ -13,7 +13,7 @@ export const shell = {
   bluetooth: {
     off: {
       title: "Bluetooth is off",
-      message: "Turn it on in Settings to use your locks. They show as last seen.",
+      message: "Turn it on to use your locks. Until then, you see their last known state.",
     },
     permission_needed: {
       title: "Bluetooth permission needed",

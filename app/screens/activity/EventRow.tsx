@@ -11,6 +11,7 @@ import { translate } from "app/i18n/translate"
 import { useDateFormats } from "app/i18n/useDateFormats"
 import { useAppStores } from "app/models/AppContext"
 import { sizes, spacing } from "app/theme/spacing"
+import { useIsLargeText } from "app/theme/useIsLargeText"
 import type { ActivityEvent } from "core/activity/activityEvent"
 
 import { describeEvent } from "./describeEvent"
@@ -31,6 +32,7 @@ export const EventRow = observer(function EventRow({
 }: EventRowProps): ReactElement | null {
   const { locks, groups } = useAppStores()
   const { formatTime } = useDateFormats()
+  const isLargeText = useIsLargeText()
   const lock = locks.findById(event.lockId)
   if (!lock) {
     return null
@@ -43,7 +45,7 @@ export const EventRow = observer(function EventRow({
 
   const content = (
     <Row gap="md" paddingX="lg" paddingY="md" style={styles.row}>
-      <IconTile icon={icon} tone={tone} shape="circle" size={38} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} shape="circle" size={38} />}
       <Stack isFlexible gap="xxs">
         <Row canWrap gap="none" justify="space-between" style={styles.titleLine}>
           <Text preset="bodyStrong">{title}</Text>

@@ -1,8 +1,7 @@
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
-import { Header } from "app/components/base/Header"
-import { Screen } from "app/components/base/Screen"
+import { PushedScreen } from "app/components/layout/PushedScreen"
 import { translate } from "app/i18n/translate"
 import type { RootScreenProps } from "app/navigators/routes"
 import { useRouteLock } from "app/navigators/useRouteLock"
@@ -14,27 +13,21 @@ import { FilterBar } from "./FilterBar"
 import { useActivityFeed } from "./useActivityFeed"
 
 export const LockActivityScreen = observer(function LockActivityScreen({
-  navigation,
   route,
 }: RootScreenProps<"LockActivity">): ReactElement {
   const lock = useRouteLock(route.params.lockId)
   const feed = useActivityFeed(lock.id)
   return (
-    <Screen
+    <PushedScreen
       preset="fixed"
-      header={
-        <Header
-          title={translate("activity.title")}
-          subtitle={lock.record.name}
-          onBack={() => navigation.goBack()}
-          action={<ExportAction feed={feed} />}
-        />
-      }
+      title={translate("activity.title")}
+      subtitle={lock.record.name}
+      headerAction={<ExportAction feed={feed} />}
     >
       <FilterBar>
         <DateFilterChip feed={feed} />
       </FilterBar>
       <ActivityList feed={feed} />
-    </Screen>
+    </PushedScreen>
   )
 })

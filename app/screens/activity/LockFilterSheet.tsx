@@ -6,6 +6,7 @@ import { OptionRow } from "app/components/base/OptionRow"
 import { SearchField } from "app/components/base/SearchField"
 import { Stack } from "app/components/base/Stack"
 import { Text } from "app/components/base/Text"
+import { formatGroupPath } from "app/components/groups/groupLabels"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import type { AppStores } from "app/models/AppStores"
@@ -80,7 +81,7 @@ function findOptions({ locks, groups }: AppStores, query: string): LockOption[] 
   const matchesQuery = createSearchPredicate(query)
   const lockOptions = locks.sortedByName.flatMap(({ id, record: { name, groupId, serial } }) => {
     const groupNames = groups.getPath(groupId).map((group) => group.name)
-    const subtitle = groupNames.join(" › ") || translate("status.ungrouped")
+    const subtitle = formatGroupPath(groups, groupId)
     return matchesQuery({ name, serial, groupNames }) ? [{ lockId: id, title: name, subtitle }] : []
   })
   const allLocksOption = { lockId: null, title: translate("activity.lockFilter.all") }

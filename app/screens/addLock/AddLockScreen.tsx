@@ -2,8 +2,7 @@ import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
 import { Button } from "app/components/base/Button"
-import { Header } from "app/components/base/Header"
-import { Screen } from "app/components/base/Screen"
+import { PushedScreen } from "app/components/layout/PushedScreen"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import type { RootScreenProps } from "app/navigators/routes"
@@ -17,9 +16,9 @@ export const AddLockScreen = observer(function AddLockScreen({
   const { status } = useAppStores().bluetooth
   const canScan = status === "ready" || status === "checking"
   return (
-    <Screen
+    <PushedScreen
       preset={canScan ? "fixed" : "scroll"}
-      header={<Header title={translate("addLock.title")} onBack={() => navigation.goBack()} />}
+      title={translate("addLock.title")}
       footer={
         <Button
           preset="secondary"
@@ -30,6 +29,6 @@ export const AddLockScreen = observer(function AddLockScreen({
       }
     >
       {canScan ? <ScanResults /> : <BluetoothPrompt status={status} />}
-    </Screen>
+    </PushedScreen>
   )
 })

@@ -1,13 +1,13 @@
 import { observer } from "mobx-react-lite"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useEffect, useRef, useState } from "react"
+import type { TextInput } from "react-native"
 
 import { Card } from "app/components/base/Card"
-import { Header } from "app/components/base/Header"
-import { Screen } from "app/components/base/Screen"
 import { showToast } from "app/components/base/showToast"
 import { TextField } from "app/components/base/TextField"
 import { DiscardGuard } from "app/components/forms/DiscardGuard"
 import { GroupChoiceRow } from "app/components/groups/GroupChoiceRow"
+import { PushedScreen } from "app/components/layout/PushedScreen"
 import { BluetoothBanner } from "app/components/locks/BluetoothBanner"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
@@ -31,6 +31,14 @@ export const PairLockScreen = observer(function PairLockScreen({
   const [groupId, setGroupId] = useState<string | null>(null)
   const { run, isPending, error, clearError } = useAsyncAction()
   const errors = getFormErrors(error)
+  const nameRef = useRef<TextInput>(null)
+
+  // The keyboard can hide the name field. Focusing it scrolls its error into view.
+  useEffect(() => {
+    if (errors.name) {
+      nameRef.current?.focus()
+    }
+  }, [errors.name])
 
   function addLock(): void {
     run(async () => {
@@ -44,8 +52,8 @@ export const PairLockScreen = observer(function PairLockScreen({
   }
 
   return (
-    <Screen
-      header={<Header title={translate("addLock.pair.title")} onBack={() => navigation.goBack()} />}
+    <PushedScreen
+      title={translate("addLock.pair.title")}
       footer={
         <PairingFooter
           label={translate("addLock.pair.submit")}
@@ -65,9 +73,10 @@ export const PairLockScreen = observer(function PairLockScreen({
         error={errors.pin}
         isDisabled={isPending}
         onClearError={clearError}
-        onSubmit={addLock}
+        onSubmit={name === "" ? () => nameRef.current?.focus() : addLock}
       />
       <TextField
+        ref={nameRef}
         label={translate("addLock.pair.name")}
         placeholder={translate("addLock.pair.namePlaceholder")}
         value={name}
@@ -88,6 +97,6 @@ export const PairLockScreen = observer(function PairLockScreen({
         </Card>
       )}
       <DiscardGuard hasInput={pinEntry.text !== "" || name !== ""} />
-    </Screen>
+    </PushedScreen>
   )
 })

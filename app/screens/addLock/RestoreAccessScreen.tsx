@@ -2,11 +2,10 @@ import { observer } from "mobx-react-lite"
 import { type ReactElement, useState } from "react"
 
 import { Card } from "app/components/base/Card"
-import { Header } from "app/components/base/Header"
-import { Screen } from "app/components/base/Screen"
 import { Section } from "app/components/base/Section"
 import { showToast } from "app/components/base/showToast"
 import { DiscardGuard } from "app/components/forms/DiscardGuard"
+import { PushedScreen } from "app/components/layout/PushedScreen"
 import { BluetoothBanner } from "app/components/locks/BluetoothBanner"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
@@ -42,10 +41,8 @@ export const RestoreAccessScreen = observer(function RestoreAccessScreen({
   }
 
   return (
-    <Screen
-      header={
-        <Header title={translate("addLock.restore.title")} onBack={() => navigation.goBack()} />
-      }
+    <PushedScreen
+      title={translate("addLock.restore.title")}
       footer={
         <PairingFooter
           label={translate("addLock.restore.submit")}
@@ -70,6 +67,6 @@ export const RestoreAccessScreen = observer(function RestoreAccessScreen({
         onSubmit={restoreAccess}
       />
       <DiscardGuard hasInput={pinEntry.text !== ""} />
-    </Screen>
+    </PushedScreen>
   )
 })

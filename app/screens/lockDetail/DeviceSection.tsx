@@ -4,6 +4,7 @@ import type { ReactElement } from "react"
 import { Card } from "app/components/base/Card"
 import { ListRow } from "app/components/base/ListRow"
 import { Section } from "app/components/base/Section"
+import { formatGroupPath } from "app/components/groups/groupLabels"
 import { formatSeconds } from "app/i18n/formatDuration"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
@@ -16,7 +17,6 @@ export const DeviceSection = observer(function DeviceSection({
 }): ReactElement {
   const { groups } = useAppStores()
   const { record } = lock
-  const groupNames = groups.getPath(record.groupId).map((group) => group.name)
   const delay = record.delayEnabled
     ? translate("lockDetail.device.delayAfter", { duration: formatSeconds(record.delaySeconds) })
     : translate("lockDetail.device.delayOff")
@@ -31,7 +31,7 @@ export const DeviceSection = observer(function DeviceSection({
         />
         <ListRow
           title={translate("status.group")}
-          value={groupNames.join(" › ") || translate("status.ungrouped")}
+          value={formatGroupPath(groups, record.groupId)}
         />
         {record.features?.delaySeconds && (
           <ListRow title={translate("lockDetail.device.delay")} value={delay} />

@@ -1,9 +1,8 @@
 import { observer } from "mobx-react-lite"
 import { type ReactElement, useEffect } from "react"
 
-import { Header } from "app/components/base/Header"
-import { Screen } from "app/components/base/Screen"
 import { Stack } from "app/components/base/Stack"
+import { PushedScreen } from "app/components/layout/PushedScreen"
 import { BluetoothBanner } from "app/components/locks/BluetoothBanner"
 import { CommandFailureBanner } from "app/components/locks/CommandFailureBanner"
 import { StorageBanner } from "app/components/locks/StorageBanner"
@@ -23,7 +22,6 @@ import { StateRing } from "./StateRing"
 import { StatusSummary } from "./StatusSummary"
 
 export const LockDetailScreen = observer(function LockDetailScreen({
-  navigation,
   route,
 }: RootScreenProps<"LockDetail">): ReactElement {
   const { pool } = useAppStores()
@@ -31,15 +29,7 @@ export const LockDetailScreen = observer(function LockDetailScreen({
   useEffect(() => pool.watch(lock), [pool, lock])
 
   return (
-    <Screen
-      header={
-        <Header
-          title={lock.record.name}
-          onBack={() => navigation.goBack()}
-          action={<LockMenu lock={lock} />}
-        />
-      }
-    >
+    <PushedScreen title={lock.record.name} headerAction={<LockMenu lock={lock} />}>
       <BluetoothBanner />
       <StateRing lock={lock} />
       <StateHeading lock={lock} />
@@ -58,6 +48,6 @@ export const LockDetailScreen = observer(function LockDetailScreen({
         <LockLinks lock={lock} />
       </Stack>
       <DeviceSection lock={lock} />
-    </Screen>
+    </PushedScreen>
   )
 })

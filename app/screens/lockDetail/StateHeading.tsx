@@ -5,6 +5,7 @@ import { type ReactElement, useEffect, useState } from "react"
 import { useAnnouncement } from "app/components/base/announcements"
 import { Stack } from "app/components/base/Stack"
 import { Text } from "app/components/base/Text"
+import { getStateText } from "app/components/locks/lockText"
 import { formatAge, formatCountdown } from "app/i18n/formatDuration"
 import { translate } from "app/i18n/translate"
 import { type DateFormats, useDateFormats } from "app/i18n/useDateFormats"
@@ -49,9 +50,7 @@ export const StateHeading = observer(function StateHeading({
   const [stateChange] = useState(() => new StateChangeTracker(lock, activity))
   useEffect(() => stateChange.start(), [stateChange])
 
-  const title = lock.accessProblem
-    ? translate(`status.accessProblem.${lock.accessProblem}`)
-    : translate(`status.state.${lock.record.state}`)
+  const title = getStateText(lock)
   useAnnouncement(translate("lockDetail.announcement", { name: lock.record.name, state: title }))
 
   function getCaption(): string {

@@ -12,6 +12,7 @@ import { translate } from "app/i18n/translate"
 import type { LockModel } from "app/models/locks/LockModel"
 import { radii, spacing } from "app/theme/spacing"
 import { createThemedStyles } from "app/theme/theme"
+import { useIsLargeText } from "app/theme/useIsLargeText"
 
 export const StatusSummary = observer(function StatusSummary({
   lock,
@@ -19,6 +20,7 @@ export const StatusSummary = observer(function StatusSummary({
   lock: LockModel
 }): ReactElement {
   const styles = useStyles()
+  const isLargeText = useIsLargeText()
   const { battery } = lock.record
   const connection = translate(`status.connection.${lock.connection}`)
   const batteryText =
@@ -28,20 +30,20 @@ export const StatusSummary = observer(function StatusSummary({
   const lastSeen =
     lock.connection === "connected" ? translate("status.age.now") : formatAge(lock.minutesSinceSeen)
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, !isLargeText && styles.inline]}>
       <SummaryCell title={translate("lockDetail.summary.connection")} value={connection}>
         <Row gap="xs">
           <ConnectionDot connection={lock.connection} />
           <Text preset="bodyStrong">{connection}</Text>
         </Row>
       </SummaryCell>
-      <Divider isVertical />
+      <Divider isVertical={!isLargeText} />
       <SummaryCell title={translate("lockDetail.summary.battery")} value={batteryText}>
         {battery === null ? null : (
           <BatteryLevel percent={battery} isLow={lock.isLowBattery} isProminent />
         )}
       </SummaryCell>
-      <Divider isVertical />
+      <Divider isVertical={!isLargeText} />
       <SummaryCell title={translate("lockDetail.summary.lastSeen")} value={lastSeen} />
     </View>
   )
@@ -73,12 +75,11 @@ function SummaryCell({ title, value, children }: SummaryCellProps): ReactElement
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
-    flexDirection: "row",
-    flexWrap: "wrap",
     rowGap: spacing.md,
     paddingVertical: spacing.md,
     borderRadius: radii.md,
     backgroundColor: colors.card,
   },
+  inline: { flexDirection: "row", flexWrap: "wrap" },
   cell: { flexGrow: 1, alignItems: "center", gap: spacing.xxs, paddingHorizontal: spacing.xs },
 }))

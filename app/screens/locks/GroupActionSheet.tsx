@@ -2,6 +2,7 @@ import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
 import { ActionSheet, type SheetAction } from "app/components/base/ActionSheet"
+import { getGroupName } from "app/components/groups/groupLabels"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import type { LockListStore } from "app/models/lockList/LockListStore"
@@ -23,7 +24,7 @@ export const GroupActionSheet = observer(function GroupActionSheet({
   const { bluetooth, groups, quickActions } = useAppStores()
   const navigation = useRootNavigation()
   const groupId = openGroupId ?? null
-  const name = groups.findById(groupId)?.name ?? translate("status.ungrouped")
+  const name = getGroupName(groups, groupId)
   const locks = groups.getLocksWithSubgroups(groupId)
   const isEmpty = locks.length === 0
 

@@ -10,16 +10,18 @@ import { IconButton } from "app/components/base/IconButton"
 import { Row } from "app/components/base/Row"
 import { Text } from "app/components/base/Text"
 import { Touchable } from "app/components/base/Touchable"
+import { getGroupName } from "app/components/groups/groupLabels"
 import { translate } from "app/i18n/translate"
 import { useAppServices, useAppStores } from "app/models/AppContext"
 import type { LockListStore } from "app/models/lockList/LockListStore"
 import { spacing } from "app/theme/spacing"
+import { useIsLargeText } from "app/theme/useIsLargeText"
 import { summarizeGroup, type SummaryPart } from "core/locks/groupSummary"
 import type { GroupItem } from "core/locks/lockTree"
 
 import { GroupCheckbox } from "./GroupCheckbox"
 
-/** A longer name gets the whole width, with the summary below it. */
+/** A longer name, or large text, gets the whole width, with the summary below it. */
 const MAX_INLINE_NAME_LENGTH = 14
 
 interface GroupHeaderProps extends GroupItem {
@@ -41,9 +43,9 @@ export const GroupHeader = observer(function GroupHeader({
 }: GroupHeaderProps): ReactElement {
   const { groups } = useAppStores()
   const { haptics } = useAppServices()
-  const name = groups.findById(groupId)?.name ?? translate("status.ungrouped")
+  const name = getGroupName(groups, groupId)
   const locks = groups.getLocksWithSubgroups(groupId)
-  const isInline = name.length <= MAX_INLINE_NAME_LENGTH
+  const isInline = !useIsLargeText() && name.length <= MAX_INLINE_NAME_LENGTH
   const summary = summarizeGroup(locks)
   const formatCount = (total: string): string =>
     lockCount === locks.length
@@ -77,9 +79,7 @@ export const GroupHeader = observer(function GroupHeader({
             style={styles.toggle}
           >
             <Icon name={isCollapsed ? "caret-right" : "caret-down"} size={16} />
-            <Text preset="bodyStrong" numberOfLines={2}>
-              {name}
-            </Text>
+            <Text preset="bodyStrong">{name}</Text>
             <Badge label={formatCount(String(locks.length))} />
           </Touchable>
           <View aria-hidden style={isInline ? styles.inlineSummary : styles.stackedSummary}>

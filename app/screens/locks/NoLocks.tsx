@@ -20,7 +20,6 @@ export const NoLocks = observer(function NoLocks(): ReactElement {
       {/* On a fresh install, Add lock asks for the permission. */}
       {bluetooth.status !== "permission_needed" && <BluetoothBanner />}
       <StorageBanner />
-      <AppLockNotice />
       {storage.hasUnreadableLocks ? (
         <EmptyState
           illustration={<ErrorIllustration />}
@@ -41,6 +40,7 @@ export const NoLocks = observer(function NoLocks(): ReactElement {
           />
         </EmptyState>
       )}
+      <AppLockNotice />
     </>
   )
 })

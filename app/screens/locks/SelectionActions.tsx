@@ -35,6 +35,7 @@ export const SelectionActions = observer(function SelectionActions({
         {(["lock", "unlock"] as const).map((command) => (
           <Button
             key={command}
+            preset={command === "lock" ? "primary" : "tinted"}
             isCompact
             isFlexible
             label={translate(`quickAction.selection.${command}`)}

@@ -13,6 +13,8 @@ import { useAndroidBack } from "app/components/base/useAndroidBack"
 import { translate } from "app/i18n/translate"
 import type { LockListStore } from "app/models/lockList/LockListStore"
 import { sizes } from "app/theme/spacing"
+import { maxFontScales } from "app/theme/typography"
+import { useIsLargeText } from "app/theme/useIsLargeText"
 
 export const SelectionHeader = observer(function SelectionHeader({
   list: { search, selection },
@@ -22,6 +24,11 @@ export const SelectionHeader = observer(function SelectionHeader({
   const title = translate("locks.selection.count", { count: selection.locks.length })
   const matchingLocks = [...search.matchingLocks]
   const isAllSelected = selection.includesAll(matchingLocks)
+  const isLargeText = useIsLargeText()
+  const toggleAll = {
+    label: translate(`locks.selection.${isAllSelected ? "deselectAll" : "selectAll"}`),
+    onPress: () => selection.toggleLocks(matchingLocks),
+  }
   useAnnouncement(title)
   useAndroidBack(useIsFocused(), () => selection.end())
   return (
@@ -32,16 +39,15 @@ export const SelectionHeader = observer(function SelectionHeader({
         onPress={() => selection.end()}
       />
       <Stack isFlexible>
-        <Text role="heading" preset="title" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" preset="title" maxFontSizeMultiplier={maxFontScales.bar}>
           {title}
         </Text>
       </Stack>
-      <Button
-        preset="plain"
-        isCompact
-        label={translate(`locks.selection.${isAllSelected ? "deselectAll" : "selectAll"}`)}
-        onPress={() => selection.toggleLocks(matchingLocks)}
-      />
+      {isLargeText ? (
+        <IconButton icon="list-checks" color="primary" {...toggleAll} />
+      ) : (
+        <Button preset="plain" isCompact {...toggleAll} />
+      )}
     </Row>
   )
 })

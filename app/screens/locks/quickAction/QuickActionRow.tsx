@@ -6,6 +6,7 @@ import { Icon } from "app/components/base/Icon"
 import type { IconName } from "app/components/base/icons"
 import { getRowLabel, RowContent, type RowContentProps } from "app/components/base/RowContent"
 import { Spinner } from "app/components/base/Spinner"
+import { getGroupName } from "app/components/groups/groupLabels"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import type { QuickAction } from "app/models/commands/QuickAction"
@@ -77,10 +78,9 @@ export const QuickActionRow = observer(function QuickActionRow({
 }: QuickActionRowProps): ReactElement {
   const { groups } = useAppStores()
   const { text, icon, color } = getRowStatus(action, lock)
-  const groupName = groups.findById(lock.record.groupId)?.name ?? translate("status.ungrouped")
   const content: RowContentProps = {
     title: lock.record.name,
-    subtitle: showsGroup ? groupName : undefined,
+    subtitle: showsGroup ? getGroupName(groups, lock.record.groupId) : undefined,
     value: text,
     valueColor: color === "error" ? "error" : "textSecondary",
   }

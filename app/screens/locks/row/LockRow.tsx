@@ -1,6 +1,6 @@
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 
 import { Badge } from "app/components/base/Badge"
 import { Row } from "app/components/base/Row"
@@ -10,6 +10,7 @@ import { Text } from "app/components/base/Text"
 import { Touchable } from "app/components/base/Touchable"
 import { BatteryLevel } from "app/components/locks/BatteryLevel"
 import { ConnectionDot } from "app/components/locks/ConnectionDot"
+import { getLockLabel, getStatusText } from "app/components/locks/lockText"
 import { LockTile } from "app/components/locks/LockTile"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
@@ -18,12 +19,9 @@ import type { LockModel } from "app/models/locks/LockModel"
 import { useRootNavigation } from "app/navigators/routes"
 import { sizes, spacing } from "app/theme/spacing"
 import { createThemedStyles } from "app/theme/theme"
+import { useIsLargeText } from "app/theme/useIsLargeText"
 
 import { LockRowButton } from "./LockRowButton"
-import { getLockLabel, getStatusText } from "./lockText"
-
-/** Above this text size, the button goes below the text. */
-const MAX_INLINE_FONT_SCALE = 1.3
 
 interface LockRowProps {
   list: LockListStore
@@ -38,7 +36,7 @@ export const LockRow = observer(function LockRow({
 }: LockRowProps): ReactElement {
   const styles = useStyles()
   const navigation = useRootNavigation()
-  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE
+  const isInline = !useIsLargeText()
   const { commands } = useAppStores()
   const { name, battery } = lock.record
   const statusText = getStatusText(lock, commands.getPendingCommand(lock))
@@ -54,7 +52,11 @@ export const LockRow = observer(function LockRow({
   }
 
   return (
-    <View aria-hidden={isDisabled} style={[styles.row, isInline && styles.inline]}>
+    <View
+      collapsable={false}
+      aria-hidden={isDisabled}
+      style={[styles.row, isInline && styles.inline]}
+    >
       <Touchable
         role={selection.isActive ? "checkbox" : "button"}
         aria-label={getLockLabel(lock, statusText)}

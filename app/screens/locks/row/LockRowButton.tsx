@@ -3,13 +3,12 @@ import type { ReactElement } from "react"
 
 import { announceMessage } from "app/components/base/announcements"
 import { Button } from "app/components/base/Button"
+import { getStateText } from "app/components/locks/lockText"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import { getOfferedCommand, type LockListStore } from "app/models/lockList/LockListStore"
 import type { LockModel } from "app/models/locks/LockModel"
 import { useRootNavigation } from "app/navigators/routes"
-
-import { getStateText } from "./lockText"
 
 interface LockRowButtonProps {
   list: LockListStore
@@ -40,7 +39,7 @@ export const LockRowButton = observer(function LockRowButton({
         isCompact
         label={translate("locks.row.enterPin")}
         accessibilityLabel={translate("locks.row.enterPinFor", { name })}
-        isDisabled={isDisabled}
+        isDisabled={isDisabled || !bluetooth.isReady}
         onPress={() => navigation.navigate("RestoreAccess", { lockId: lock.id })}
       />
     )

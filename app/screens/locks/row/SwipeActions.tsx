@@ -10,6 +10,7 @@ import { translate } from "app/i18n/translate"
 import { type Tone, toneColors } from "app/theme/colors"
 import { spacing } from "app/theme/spacing"
 import { useTheme } from "app/theme/theme"
+import { maxFontScales } from "app/theme/typography"
 
 const ACTION_WIDTH = 80
 
@@ -96,7 +97,7 @@ function SwipeButton({ icon, tone, label, onPress }: SwipeButtonProps): ReactEle
       style={[styles.button, { backgroundColor: colors[tint] }]}
     >
       <Icon name={icon} size={22} color={foreground} />
-      <Text preset="captionStrong" color={foreground} maxFontSizeMultiplier={1.4}>
+      <Text preset="captionStrong" color={foreground} maxFontSizeMultiplier={maxFontScales.bar}>
         {label}
       </Text>
     </Touchable>
