@@ -25,6 +25,18 @@ main * {
   scrollbar-width: none;
 }
 
+/* A phone keeps the layout of a covered screen. With `display: none`, its rows would measure 0 high
+   and a virtualized list would render all of them. */
+main [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* Without its own layer, Chromium paints a sheet's backdrop a second time behind a toast. */
+[role="dialog"] > div:first-child {
+  will-change: opacity;
+}
+
 /* Focusing a field in a sheet that is still sliding in would scroll the sheet's container. */
 [role="dialog"] > div {
   overflow: clip !important;
