@@ -7,7 +7,7 @@ import { seedSettings } from "dev/fixtures/seedPhone"
 
 import { launchStores, type RunningApp } from "./launchStores"
 import { TestSite } from "./TestSite"
-import { advanceTime } from "./time"
+import { advanceTime, waitForResult } from "./time"
 
 const CYCLE_DURATION_MS = 2_000
 const FULL_LOG_ENTRY_COUNT = 1_000
@@ -41,7 +41,7 @@ export async function launchCommandCycles(): Promise<CommandCycles> {
     assert.equal(lock.connectionCount, 0)
     const outcome = app.commands.send(model, lock.state === "locked" ? "unlock" : "lock")
     await advanceTime(CYCLE_DURATION_MS)
-    assert.equal((await outcome).result, "ok")
+    assert.equal((await waitForResult(outcome)).result, "ok")
   }
 
   async function runCycles(cycleCount: number): Promise<void> {
