@@ -7,6 +7,7 @@ import {
   openCustomDates,
   startExport,
 } from "../support/activitySteps"
+import { corruptSampleValues } from "../support/corruptSampleValues"
 import { expect, test } from "../support/fixtures"
 
 /** Stretches the yields between reads, so that a loading state lasts for a capture. */
@@ -17,21 +18,6 @@ function slowDownYields(page: Page) {
       setTimeout: (handler: () => void, delayMs?: number) =>
         setTimer(handler, delayMs === 0 ? 100 : delayMs),
     })
-  })
-}
-
-function corruptSampleActivity(page: Page) {
-  return page.evaluate(async () => {
-    const request = indexedDB.open("preview-sample")
-    await new Promise((resolve) => (request.onsuccess = resolve))
-    const transaction = request.result.transaction("entries", "readwrite")
-    const cursorRequest = transaction.objectStore("entries").openCursor()
-    cursorRequest.onsuccess = () => {
-      const cursor = cursorRequest.result
-      if (typeof cursor?.key === "string" && cursor.key.includes("/activity:")) cursor.update("{")
-      cursor?.continue()
-    }
-    await new Promise((resolve) => (transaction.oncomplete = resolve))
   })
 }
 
@@ -70,7 +56,7 @@ test("the date filter", async ({ preview, capture }) => {
 test("one lock with a gap", async ({ preview, capture }) => {
   const { app } = preview
   await preview.open()
-  await app.getByRole("button", { name: /^Parts cage.*, Battery/ }).click()
+  await app.getByRole("button", { name: /^Parts cage.*% battery/ }).click()
   await app.getByRole("button", { name: "Activity", exact: true }).click()
   await expect(app.getByText(/^Some earlier activity is missing/)).toBeVisible()
   await capture("activity-lock-gap")
@@ -106,7 +92,7 @@ test("a failed read", async ({ preview, capture }) => {
 
 test("corrupt activity", async ({ preview, page, capture }) => {
   await preview.open()
-  await corruptSampleActivity(page)
+  await corruptSampleValues(page, "/activity:")
   await preview.reload()
   await openActivityTab(preview)
   await expect(preview.app.getByText("Activity can't be read")).toBeVisible()

@@ -1,19 +1,16 @@
 import { FRESH_LOCKS } from "dev/fixtures/locks"
 
+import { pressButton } from "../support/commonSteps"
 import { expect, test } from "../support/fixtures"
 import type { PreviewPage } from "../support/PreviewPage"
 
 const [{ serial, userPin }] = FRESH_LOCKS
 const WRONG_PIN = "9999"
 
-function pressButton({ app }: PreviewPage, name: string) {
-  return app.getByRole("button", { name }).click()
-}
-
 async function openForm(preview: PreviewPage) {
   await preview.open()
   await pressButton(preview, "Add a lock")
-  await pressButton(preview, `DLC-${serial}`)
+  await pressButton(preview, new RegExp(`^DLC-${serial}`))
 }
 
 async function submitForm(preview: PreviewPage, pin: string, name = "Tool chest") {

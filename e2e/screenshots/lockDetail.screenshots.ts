@@ -1,19 +1,12 @@
 import { addDays } from "date-fns/addDays"
 
+import { openLockDetail, pressButton } from "../support/commonSteps"
 import { expect, test } from "../support/fixtures"
 import type { PreviewPage } from "../support/PreviewPage"
 
-function pressButton({ app }: PreviewPage, name: string) {
-  return app.getByRole("button", { name, exact: true }).click()
-}
-
-function openDetail({ app }: PreviewPage, name: string) {
-  return app.getByRole("button", { name: new RegExp(`^${name}.*% battery`) }).click()
-}
-
 test("delayed locking", async ({ preview, capture }) => {
   await preview.open()
-  await openDetail(preview, "Side door")
+  await openLockDetail(preview, "Side door")
   await expect(preview.app.getByText(/locked automatically/)).toBeVisible()
   await capture("lock-detail-locked")
 
@@ -27,7 +20,7 @@ test("delayed locking", async ({ preview, capture }) => {
 
 test("out of range", async ({ preview, capture }) => {
   await preview.open()
-  await openDetail(preview, "Parts cage")
+  await openLockDetail(preview, "Parts cage")
   await capture("lock-detail-out-of-range")
 
   await pressButton(preview, "Unlock")
@@ -39,7 +32,7 @@ test("out of range", async ({ preview, capture }) => {
 
 test("low battery and Bluetooth off", async ({ preview, capture }) => {
   await preview.open("long-names")
-  await openDetail(preview, "Porte latérale")
+  await openLockDetail(preview, "Porte latérale")
   await expect(preview.app.getByText(/^Since /)).toBeVisible()
   await capture("lock-detail-low-battery")
 
@@ -49,7 +42,7 @@ test("low battery and Bluetooth off", async ({ preview, capture }) => {
 
 test("menu and removal", async ({ preview, capture }) => {
   await preview.open()
-  await openDetail(preview, "Yard gate")
+  await openLockDetail(preview, "Yard gate")
   await pressButton(preview, "More options")
   await capture("lock-detail-menu")
 
@@ -60,7 +53,7 @@ test("menu and removal", async ({ preview, capture }) => {
 
 async function shareSideDoor(preview: PreviewPage) {
   await preview.open()
-  await openDetail(preview, "Side door")
+  await openLockDetail(preview, "Side door")
   await pressButton(preview, "Share")
   await pressButton(preview, "Create share")
   await pressButton(preview, "Share message")
@@ -70,7 +63,7 @@ async function shareSideDoor(preview: PreviewPage) {
 test("removal with a live share", async ({ preview, capture }) => {
   await shareSideDoor(preview)
   await preview.reload()
-  await openDetail(preview, "Side door")
+  await openLockDetail(preview, "Side door")
   await pressButton(preview, "More options")
   await pressButton(preview, "Remove lock")
   await expect(preview.app.getByText("1 share still works")).toBeVisible()
@@ -92,4 +85,8 @@ test("shared lock", async ({ page, preview, capture }) => {
 
   await pressButton(preview, "Enter PIN")
   await capture("restore-access")
+
+  await pressButton(preview, "Back")
+  await pressButton(preview, "Back")
+  await capture("locks-share-expired")
 })

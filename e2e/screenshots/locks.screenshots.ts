@@ -1,5 +1,6 @@
 import type { Locator } from "@playwright/test"
 
+import { corruptSampleValues } from "../support/corruptSampleValues"
 import { expect, test } from "../support/fixtures"
 import type { PreviewPage } from "../support/PreviewPage"
 
@@ -30,6 +31,28 @@ test("list, search and filters", async ({ preview, capture }) => {
 test("empty", async ({ preview, capture }) => {
   await preview.open("fresh")
   await capture("locks-empty")
+})
+
+test("unreadable locks", async ({ page, preview, capture }) => {
+  await preview.open()
+  // Without connections, the app does not rewrite the lock records before the reload.
+  await preview.setPhone({ Bluetooth: false })
+  await corruptSampleValues(page, "/lock:")
+  await preview.reload()
+  await preview.setPhone({ Bluetooth: true })
+  await expect(preview.app.getByText("Your locks can't be shown")).toBeVisible()
+  await capture("locks-unreadable")
+})
+
+test("unusable credentials", async ({ page, preview, capture }) => {
+  await preview.open()
+  await corruptSampleValues(page, "credentialStorage/")
+  await preview.reload()
+  await expect(getButton(preview.app, "Enter PIN for Side door")).toBeAttached()
+  await capture("locks-enter-pin")
+
+  await preview.app.getByLabel(/^Side door, /).click()
+  await capture("lock-detail-enter-pin")
 })
 
 test("swiped row", async ({ page, preview, capture }) => {

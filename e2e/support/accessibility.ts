@@ -1,6 +1,10 @@
 import { expect, type Page } from "@playwright/test"
 import axe from "axe-core"
 
+import { sizes } from "app/theme/spacing"
+
+const CONTROL_SELECTOR =
+  "button, input, textarea, [role=button], [role=tab], [role=checkbox], [role=radio], [role=switch]"
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"]
 
 /** Checks the app, without the panel, against WCAG A and AA. */
@@ -23,6 +27,22 @@ export async function findViolations(page: Page) {
   }, WCAG_TAGS)
 }
 
+/** Describes each visible control that is narrower or shorter than `sizes.touchTarget`. */
+function findSmallControls(page: Page) {
+  const controls = page.getByRole("main").locator(CONTROL_SELECTOR).filter({ visible: true })
+  return controls.evaluateAll(
+    (elements: HTMLElement[], minSize) =>
+      elements
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+        .map(
+          ({ ariaLabel, offsetWidth, offsetHeight }) =>
+            `${ariaLabel}: ${offsetWidth}×${offsetHeight}`,
+        ),
+    sizes.touchTarget,
+  )
+}
+
 export async function expectAccessible(page: Page) {
   expect(await findViolations(page), "WCAG violations").toEqual([])
+  expect(await findSmallControls(page), "controls below the touch target size").toEqual([])
 }

@@ -2,6 +2,7 @@ import { expect, type Page } from "@playwright/test"
 
 import { findViolations } from "./accessibility"
 import { LARGE_TEXT_STYLE } from "./largeText"
+import { waitForRender } from "./waitForRender"
 
 const VIEWPORTS = [
   { width: 390, height: 844 },
@@ -45,11 +46,4 @@ async function resizeViewport(page: Page, viewport: { width: number; height: num
   await page.setViewportSize(viewport)
   await waitForRender(page)
   await page.waitForTimeout(ANIMATION_DURATION_MS)
-}
-
-/** Media and resize events fire in the next frame, and React has rendered them by the one after. */
-function waitForRender(page: Page) {
-  return page.evaluate(
-    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-  )
 }

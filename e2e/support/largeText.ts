@@ -1,6 +1,15 @@
 import range from "lodash/range"
 
+import { maxFontScales, type TextPreset, typography } from "app/theme/typography"
+
 const MAX_TEXT_SIZE_PX = 64
+
+function selectPreset(preset: TextPreset) {
+  return `[style*="font-size: ${typography[preset].fontSize}px"]`
+}
+
+const HEADER_TITLE = `h1:is(${selectPreset("largeTitle")}, ${selectPreset("headline")})`
+const BAR_SELECTORS = ['[role="tab"]', HEADER_TITLE, `${HEADER_TITLE} + ${selectPreset("caption")}`]
 
 /** Scales the inline `font-size` and `line-height` that every text preset sets. */
 const scaleRules = range(1, MAX_TEXT_SIZE_PX + 1).flatMap((sizePx) =>
@@ -12,11 +21,12 @@ const scaleRules = range(1, MAX_TEXT_SIZE_PX + 1).flatMap((sizePx) =>
 
 /**
  * Emulates the phone's 200% text size. react-native-web drops `maxFontSizeMultiplier`, so the
- * second rule repeats the app's limit for tab labels and large titles.
+ * rules apply `maxFontScales` to titles, headers and tabs.
  */
 export const LARGE_TEXT_STYLE = `
-  main { --text-scale: 2 }
-  main [role="tab"], main [style*="font-size: 30px"] { --text-scale: 1.4 }
-  main input, main textarea { font-size: 32px !important }
+  main { --text-scale: ${maxFontScales.body} }
+  main ${selectPreset("title")} { --text-scale: ${maxFontScales.title} }
+  main :is(${BAR_SELECTORS.join(", ")}) { --text-scale: ${maxFontScales.bar} }
+  main input, main textarea { font-size: ${typography.body.fontSize * maxFontScales.body}px !important }
   ${scaleRules.join("\n")}
 `
