@@ -2,8 +2,8 @@ import type { LockTransport } from "core/transport/LockTransport"
 import type { SimulatedLock } from "dev/simulator/SimulatedLock"
 
 const MOTOR_DURATION_MS = 300
-/** A command waits at most 5 s to be written, and the lock starts it within 3 s of that. */
-const MAX_START_DELAY_MS = 8_000
+/** The lock starts a command within this time of its write, or never. */
+export const MAX_START_DELAY_MS = 3_000
 
 interface Access {
   serial: string
@@ -17,7 +17,7 @@ interface Access {
   endedAt?: number
 }
 
-interface Request {
+export interface Request {
   access: Access
   action: string
   sentAt: number
@@ -32,11 +32,9 @@ export class AccessLedger {
   readonly accessByCredential = new Map<string, Access>()
   /** Locks whose clock the protocol does not vouch for: after a power loss or a false phone clock. */
   readonly serialsWithUntrustedClock = new Set<string>()
+  /** The shares whose revocation a lock has answered. */
+  readonly revokedShareIds = new Set<string>()
   private readonly requests: Request[] = []
-
-  get requestCount(): number {
-    return this.requests.length
-  }
 
   findAccess(serial: string, predicate: (access: Access) => boolean): Access[] {
     const accesses = [...this.accessByCredential.values()]

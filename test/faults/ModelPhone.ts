@@ -5,7 +5,7 @@ import type { SimulatedLock } from "dev/simulator/SimulatedLock"
 import { launchStores, type RunningApp } from "test/launchStores"
 import type { TestPhone, TestSite } from "test/TestSite"
 
-import type { AccessLedger } from "./AccessLedger"
+import { type AccessLedger, MAX_START_DELAY_MS, type Request } from "./AccessLedger"
 
 /** One phone across app kills, with a record of what its transport sent and received. */
 export class ModelPhone {
@@ -15,6 +15,9 @@ export class ModelPhone {
   readonly reportedStates = new Map<string, string[]>()
   /** Locks that have reported since the last launch. The others show a stored state. */
   readonly currentSerials = new Set<string>()
+  /** Each tap allows one command to its lock. */
+  readonly tappedSerials = new Set<string>()
+  private readonly pendingRequestsByBleId = new Map<string, Request>()
   private storageAtKill: Partial<TestPhone> | null = null
 
   constructor(
@@ -49,6 +52,7 @@ export class ModelPhone {
     }
     this.currentSerials.clear()
     this.observeTransport()
+    this.observeWrites()
     this.app = await launchStores(this.services)
   }
 
@@ -75,6 +79,7 @@ export class ModelPhone {
     const connect = transport.connect.bind(transport)
     const writePin = transport.writePin.bind(transport)
     const command = transport.command.bind(transport)
+    const revokeShare = transport.revokeShare.bind(transport)
     const credentialsByBleId = new Map<string, string>()
 
     transport.subscribeToStatus(({ bleId, status }) => this.recordState(bleId, status.state))
@@ -92,15 +97,44 @@ export class ModelPhone {
       this.recordState(bleId, result.session.status.state)
       return result
     }
-    transport.command = (bleId, action, signal) => {
+    transport.revokeShare = async (bleId, shareId, expiresAt) => {
+      const logEntry = await revokeShare(bleId, shareId, expiresAt)
+      this.ledger.revokedShareIds.add(shareId)
+      return logEntry
+    }
+    transport.command = async (bleId, action, signal) => {
       const request = this.ledger.recordRequest(credentialsByBleId.get(bleId), action)
-      return command(bleId, action, signal).catch((error) => {
+      if (!this.tappedSerials.delete(request.access.serial)) {
+        this.ledger.violations.push(`${this.label} sent ${action} to ${bleId} without a tap`)
+      }
+      this.pendingRequestsByBleId.set(bleId, request)
+      try {
+        return await command(bleId, action, signal)
+      } catch (error) {
         // Only a lost connection leaves the command free to start after the app has given up.
         if (error.code !== "connection_lost") {
           request.deadlineAt = Math.min(request.deadlineAt, Date.now())
         }
         throw error
-      })
+      } finally {
+        this.pendingRequestsByBleId.delete(bleId)
+      }
+    }
+  }
+
+  /** A command can wait behind another request, so its deadline counts from the latest write. */
+  private observeWrites(): void {
+    const { gattClient } = this.services
+    const connect = gattClient.connect.bind(gattClient)
+    gattClient.connect = async (bleId, timeoutMs, onDisconnect) => {
+      const connection = await connect(bleId, timeoutMs, onDisconnect)
+      const write = connection.write.bind(connection)
+      connection.write = (packet) => {
+        const request = this.pendingRequestsByBleId.get(bleId)
+        if (request) request.deadlineAt = Date.now() + MAX_START_DELAY_MS
+        return write(packet)
+      }
+      return connection
     }
   }
 

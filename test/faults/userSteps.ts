@@ -5,6 +5,7 @@ import { millisecondsInDay } from "date-fns/constants"
 import { canShare } from "app/models/sharing/ShareIssuer"
 import type { SimulatedLock } from "dev/simulator/SimulatedLock"
 
+import { MAX_START_DELAY_MS } from "./AccessLedger"
 import type { Model } from "./Model"
 import type { ModelPhone } from "./ModelPhone"
 
@@ -28,13 +29,26 @@ function findStoredLock({ phone, lock }: StepContext) {
 async function sendCommand(context: StepContext) {
   const storedLock = findStoredLock(context)
   if (storedLock) {
-    context.model.tapCount += 1
+    context.phone.tappedSerials.add(storedLock.serial)
     await context.phone.app.commands.send(storedLock, pickOption(["lock", "unlock"], context.value))
   }
 }
 
-async function runQuickAction({ model, phone: { app }, value }: StepContext) {
-  model.tapCount += app.locks.all.length
+/** Independent fault steps rarely coincide with a command, so this step and the next force it. */
+async function sendDelayedCommand(context: StepContext) {
+  const { model, lock } = context
+  model.site.radio.setRequestDelay(lock.serial, MAX_START_DELAY_MS + 1_000)
+  await sendCommand(context)
+  model.site.radio.setRequestDelay(lock.serial, 0)
+}
+
+async function sendUnansweredCommand(context: StepContext) {
+  context.model.site.radio.dropAfterPackets(context.lock.serial, "to_phone", 0)
+  await sendCommand(context)
+}
+
+async function runQuickAction({ phone: { app, tappedSerials }, value }: StepContext) {
+  app.locks.all.forEach(({ serial }) => tappedSerials.add(serial))
   await app.quickActions.run(pickOption(["lock", "unlock"], value), app.locks.all, null)
 }
 
@@ -140,6 +154,8 @@ async function setDelay(context: StepContext) {
 
 export const USER_STEPS = {
   sendCommand,
+  sendDelayedCommand,
+  sendUnansweredCommand,
   runQuickAction,
   enterPin,
   shareLock,
