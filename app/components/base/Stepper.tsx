@@ -45,7 +45,7 @@ export function Stepper({
   }
 
   return (
-    <Row canWrap paddingX="lg" paddingY="sm">
+    <Row canWrap justify="flex-end" paddingX="lg" paddingY="sm">
       <Row gap="md" style={styles.texts}>
         <Icon name={icon} size={22} />
         <Stack isFlexible gap="xxs">
