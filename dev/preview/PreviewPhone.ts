@@ -81,11 +81,11 @@ export class PreviewPhone {
     void this.storage.writeEntries(this.id, { settings: JSON.stringify(this.settings) })
   }
 
-  /** Leaves and re-enters the app, which reads these settings only when it becomes active. */
+  /** Leaves and re-enters the app, which reads these settings only when it returns. */
   changeSystemSettings(changes: Partial<PhoneSettings>): void {
     const { appState } = this.simulated
     const status = appState.getStatus()
-    if (status === "active") appState.setStatus("inactive")
+    appState.setStatus("background")
     this.setSettings(changes)
     appState.setStatus(status)
   }

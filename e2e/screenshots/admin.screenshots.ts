@@ -84,6 +84,18 @@ test("changing a PIN", async ({ preview, capture }) => {
   await capture("admin-pin-changed")
 })
 
+test("a PIN change out of range", async ({ preview, capture }) => {
+  await preview.open()
+  await openAdminSettings(preview, "Side door")
+  await pressButton(preview, "Change admin PIN")
+  await fillField(preview, "New admin PIN", "004711")
+  await fillField(preview, "Repeat the new PIN", "004711")
+  await preview.setLock("Side door", { "In range": false })
+  await pressButton(preview, "Change PIN")
+  await expectText(preview, "The PIN wasn't changed")
+  await capture("admin-pin-failed")
+})
+
 test("an unanswered PIN change", async ({ preview, capture }) => {
   await preview.open()
   await openAdminSettings(preview, "Side door")

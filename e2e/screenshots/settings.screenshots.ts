@@ -8,6 +8,7 @@ test("settings and licences", async ({ preview, capture }) => {
   await capture("settings-no-authentication")
 
   await preview.setPhone({ "Device authentication": true })
+  await expect(app.getByRole("switch", { name: /^App lock/ })).toBeEnabled()
   await capture("settings")
 
   await app.getByRole("button", { name: "Licences" }).click()
@@ -22,7 +23,6 @@ test("a failed write and a long label", async ({ preview, capture }) => {
   await preview.open("long-names")
   await openTab(preview, "Settings")
   await preview.setPhone({ "Device authentication": true, Storage: "Writes fail" })
-  await preview.pressPanelButton("Away for 2 minutes")
   await app.getByRole("button", { name: "Increase Low battery" }).click()
   await expect(app.getByText(/^Couldn't save/)).toBeVisible()
   await capture("settings-write-failed")

@@ -4,6 +4,7 @@ import { shareLocks } from "./sharing/shareLocks"
 
 export const sharing = {
   moreNames: "{{names}} and {{count}} more",
+  never: "Never",
   noExpiry: "No end date",
   ...shareLocks,
   import: importShare,

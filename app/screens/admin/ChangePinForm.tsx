@@ -45,7 +45,11 @@ export const ChangePinForm = observer(function ChangePinForm({
       footer={
         <>
           {change.failure !== null && (
-            <Banner title={translate("admin.changePin.failed")} message={change.failure} />
+            <Banner
+              title={translate("admin.changePin.failed")}
+              message={change.failure}
+              onDismiss={change.clearFailure}
+            />
           )}
           <Button
             label={translate(isPending ? "admin.changePin.submitting" : "admin.changePin.submit")}

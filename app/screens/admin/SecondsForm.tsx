@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from "react"
 
 import { Button } from "app/components/base/Button"
-import { Chip } from "app/components/base/Chip"
-import { Row } from "app/components/base/Row"
 import { TextField } from "app/components/base/TextField"
+import { RadioChips } from "app/components/forms/RadioChips"
 import { formatSeconds } from "app/i18n/formatDuration"
 import { translate } from "app/i18n/translate"
 import { parseSeconds, type SecondsRange } from "app/models/admin/parseSeconds"
@@ -39,19 +38,13 @@ export function SecondsForm({
 
   return (
     <>
-      <Row role="radiogroup" aria-label={translate("admin.locking.presets")} canWrap>
-        {presets
-          .filter((preset) => preset >= range.min && preset <= range.max)
-          .map((preset) => (
-            <Chip
-              key={preset}
-              role="radio"
-              label={formatSeconds(preset)}
-              isSelected={preset === typedSeconds}
-              onPress={() => setText(String(preset))}
-            />
-          ))}
-      </Row>
+      <RadioChips
+        accessibilityLabel={translate("admin.locking.presets")}
+        options={presets.filter((preset) => preset >= range.min && preset <= range.max)}
+        value={typedSeconds}
+        formatOption={formatSeconds}
+        onChange={(preset) => setText(String(preset))}
+      />
       <TextField
         label={translate("admin.locking.secondsLabel")}
         value={text}

@@ -22,6 +22,7 @@ export interface PinChange extends PinEntries {
   outcome: AdminChangeOutcome | null
   setEntries: (entries: Partial<PinEntries>) => void
   submit: () => void
+  clearFailure: () => void
 }
 
 export function usePinChange(lock: LockModel, level: AccessLevel): PinChange {
@@ -40,6 +41,7 @@ export function usePinChange(lock: LockModel, level: AccessLevel): PinChange {
     failure: isPinError ? null : errorMessage,
     isPending,
     outcome,
+    clearFailure: clearError,
     setEntries: (changes) => {
       setEntries((previous) => ({ ...previous, ...changes }))
       setHasMismatch(false)

@@ -12,6 +12,7 @@ import { useAppServices } from "app/models/AppContext"
 import type { LockRow } from "app/models/groups/outlineRows"
 import type { LockModel } from "app/models/locks/LockModel"
 import { sizes, spacing } from "app/theme/spacing"
+import { useIsLargeText } from "app/theme/useIsLargeText"
 
 import { getIndentStyle } from "./getIndentStyle"
 
@@ -32,6 +33,7 @@ export const DraggableLockRow = observer(function DraggableLockRow({
 }: DraggableLockRowProps): ReactElement {
   const { haptics } = useAppServices()
   const startDrag = useReorderableDrag()
+  const isLargeText = useIsLargeText()
   const { name } = lock.record
   return (
     <View style={getIndentStyle(depth)}>
@@ -51,9 +53,11 @@ export const DraggableLockRow = observer(function DraggableLockRow({
             <Icon name="dots-six-vertical" color="textSecondary" />
           </View>
           <Text style={styles.name}>{name}</Text>
-          <Text preset="labelStrong" color="primary">
-            {translate("groups.moveLock")}
-          </Text>
+          {!isLargeText && (
+            <Text preset="labelStrong" color="primary">
+              {translate("groups.moveLock")}
+            </Text>
+          )}
         </Touchable>
       </CardSegment>
     </View>

@@ -7,7 +7,6 @@ import { Button } from "app/components/base/Button"
 import { TextField } from "app/components/base/TextField"
 import { DiscardGuard } from "app/components/forms/DiscardGuard"
 import { PushedScreen } from "app/components/layout/PushedScreen"
-import { ScreenIntro } from "app/components/layout/ScreenIntro"
 import { getErrorMessage } from "app/i18n/getErrorMessage"
 import { translate } from "app/i18n/translate"
 import { useAppServices } from "app/models/AppContext"
@@ -45,7 +44,8 @@ export const PasteForm = observer(function PasteForm({
         />
       }
     >
-      <ScreenIntro
+      <Banner
+        tone="neutral"
         icon="link"
         title={translate("sharing.import.pasteHeading")}
         message={translate("sharing.import.pasteMessage")}

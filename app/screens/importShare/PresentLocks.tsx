@@ -19,15 +19,20 @@ export const PresentLocks = observer(function PresentLocks({
       footnote={translate("sharing.import.presentFootnote")}
     >
       <Card>
-        {draft.presentLocks.map((presentLock) => (
-          <ToggleRow
-            key={presentLock.lock.id}
-            title={translate("sharing.import.updateLock", { name: presentLock.lock.record.name })}
-            subtitle={translate(`sharing.import.currentAccess.${compareAccess(presentLock)}`)}
-            isOn={draft.locksToUpdate.includes(presentLock)}
-            onChange={() => draft.toggleUpdate(presentLock)}
-          />
-        ))}
+        {draft.presentLocks.map((presentLock) => {
+          const isUpdated = draft.locksToUpdate.includes(presentLock)
+          return (
+            <ToggleRow
+              key={presentLock.lock.id}
+              title={translate("sharing.import.updateLock", { name: presentLock.lock.record.name })}
+              subtitle={translate(
+                `sharing.import.currentAccess.${compareAccess(presentLock, isUpdated)}`,
+              )}
+              isOn={isUpdated}
+              onChange={() => draft.toggleUpdate(presentLock)}
+            />
+          )
+        })}
       </Card>
       {draft.replacesPinAccess && (
         <Banner tone="unlocked" message={translate("sharing.import.pinAccessWarning")} />
@@ -37,9 +42,15 @@ export const PresentLocks = observer(function PresentLocks({
 })
 
 /** Describes the lock's current access relative to the incoming share. */
-function compareAccess({ lock, isUpgrade }: PresentLock): "ended" | "shorter" | "longer" | "pin" {
+function compareAccess(
+  { lock, isUpgrade }: PresentLock,
+  isUpdated: boolean,
+): "ended" | "shorter" | "longer" | "pin" | "pinReplaced" {
   if (isUpgrade) {
     return lock.accessProblem ? "ended" : "shorter"
   }
-  return lock.isShared ? "longer" : "pin"
+  if (lock.isShared) {
+    return "longer"
+  }
+  return isUpdated ? "pinReplaced" : "pin"
 }

@@ -27,7 +27,7 @@ export function ShareSummary({ draft }: { draft: ImportDraft }): ReactElement {
         <ListRow
           icon="clock"
           title={translate("sharing.import.ends")}
-          value={expiresAt === null ? translate("sharing.form.never") : formatDateTime(expiresAt)}
+          value={expiresAt === null ? translate("sharing.never") : formatDateTime(expiresAt)}
         />
       </Card>
     </>

@@ -122,6 +122,16 @@ describe("importing", () => {
     expect(screen.queryByText("Lock 1")).not.toBeOnTheScreen()
   })
 
+  test("says which lock would lose its PIN access", async () => {
+    await renderApp(site.phone)
+    act(() => site.phone.incomingUrls.openUrl(urls[0]))
+    await advanceAppTime(300)
+
+    await press(/^Update Lock 1/, { role: "switch" })
+
+    expect(screen.getByRole("switch", { name: /Lock 1.*lose your PIN access/ })).toBeChecked()
+  })
+
   test("explains a truncated link", async () => {
     await renderApp(crewPhone)
 

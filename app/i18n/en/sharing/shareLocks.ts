@@ -22,12 +22,11 @@ export const shareLocks = {
     userLevel: "User: can lock and unlock",
     expiry: "Access ends",
     expiryDays: { one: "1 day", other: "{{count}} days" },
-    never: "Never",
     sharer: "Your name",
     sharerHint: "Shown in the message and in the activity.",
     recipient: "Who it's for (optional)",
     recipientPlaceholder: "For example, Van 1 crew",
-    recipientHint: "Shown in the activity and in your list of shares.",
+    recipientHint: "Shown in the activity and your shares.",
     create: "Create share",
   },
   warning: {
