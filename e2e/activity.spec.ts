@@ -2,12 +2,8 @@ import { readFile } from "node:fs/promises"
 
 import type { Download } from "@playwright/test"
 
-import {
-  filterByLock,
-  filterByPastDay,
-  openActivityTab,
-  startExport,
-} from "./support/activitySteps"
+import { filterByLock, filterByPastDay, startExport } from "./support/activitySteps"
+import { openTab } from "./support/commonSteps"
 import { expect, test } from "./support/fixtures"
 
 async function readEventLines(download: Download) {
@@ -18,7 +14,7 @@ async function readEventLines(download: Download) {
 test.describe("with 200 locks and 100,000 events", () => {
   test.beforeEach(async ({ preview }) => {
     await preview.open("large")
-    await openActivityTab(preview)
+    await openTab(preview, "Activity")
   })
 
   test("scrolling loads further pages", async ({ preview, page }) => {
@@ -64,7 +60,7 @@ test.describe("just after the 23-hour day that starts British Summer Time", () =
   test.beforeEach(async ({ preview, page }) => {
     await page.clock.setSystemTime("2027-03-29T00:30:00+01:00")
     await preview.open()
-    await openActivityTab(preview)
+    await openTab(preview, "Activity")
     await filterByLock(preview, "Tool drawer")
   })
 

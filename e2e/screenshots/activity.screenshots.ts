@@ -3,10 +3,10 @@ import type { Page } from "@playwright/test"
 import {
   filterByLock,
   filterByPastDay,
-  openActivityTab,
   openCustomDates,
   startExport,
 } from "../support/activitySteps"
+import { openTab } from "../support/commonSteps"
 import { corruptSampleValues } from "../support/corruptSampleValues"
 import { expect, test } from "../support/fixtures"
 
@@ -24,7 +24,7 @@ function slowDownYields(page: Page) {
 test("all locks and the lock filter", async ({ preview, capture }) => {
   const { app } = preview
   await preview.open()
-  await openActivityTab(preview)
+  await openTab(preview, "Activity")
   await expect(app.getByText("Locked automatically").first()).toBeVisible()
   await capture("activity-all")
 
@@ -44,7 +44,7 @@ test("all locks and the lock filter", async ({ preview, capture }) => {
 
 test("the date filter", async ({ preview, capture }) => {
   await preview.open()
-  await openActivityTab(preview)
+  await openTab(preview, "Activity")
   await filterByPastDay(preview, "2020-01-15")
   await expect(preview.app.getByText("No activity on these dates")).toBeVisible()
   await capture("activity-no-match")
@@ -64,7 +64,7 @@ test("one lock with a gap", async ({ preview, capture }) => {
 
 test("long names", async ({ preview, capture }) => {
   await preview.open("long-names")
-  await openActivityTab(preview)
+  await openTab(preview, "Activity")
   await capture("activity-long-names")
 
   await filterByLock(preview, "Porte latérale")
@@ -74,7 +74,7 @@ test("long names", async ({ preview, capture }) => {
 
 test("no activity", async ({ preview, capture }) => {
   await preview.open("fresh")
-  await openActivityTab(preview)
+  await openTab(preview, "Activity")
   await expect(preview.app.getByText("No activity recorded")).toBeVisible()
   await capture("activity-empty")
 
@@ -85,7 +85,7 @@ test("no activity", async ({ preview, capture }) => {
 test("a failed read", async ({ preview, capture }) => {
   await preview.open()
   await preview.setPhone({ Storage: "Reads fail" })
-  await openActivityTab(preview)
+  await openTab(preview, "Activity")
   await expect(preview.app.getByText("Couldn't load activity")).toBeVisible()
   await capture("activity-read-failed")
 })
@@ -94,7 +94,7 @@ test("corrupt activity", async ({ preview, page, capture }) => {
   await preview.open()
   await corruptSampleValues(page, "/activity:")
   await preview.reload()
-  await openActivityTab(preview)
+  await openTab(preview, "Activity")
   await expect(preview.app.getByText("Activity can't be read")).toBeVisible()
   await capture("activity-unreadable")
 
@@ -104,7 +104,7 @@ test("corrupt activity", async ({ preview, page, capture }) => {
 
 test("loading and exporting", async ({ preview, page, capture }) => {
   await preview.open("large")
-  await openActivityTab(preview)
+  await openTab(preview, "Activity")
   await slowDownYields(page)
   await filterByPastDay(preview, "2020-01-15")
   await capture("activity-loading")

@@ -1,9 +1,5 @@
 import type { PreviewPage } from "./PreviewPage"
 
-export function openActivityTab({ app }: PreviewPage) {
-  return app.getByRole("tab", { name: "Activity" }).click()
-}
-
 export async function startExport({ app }: PreviewPage) {
   await app.getByRole("button", { name: "Export activity" }).click()
   await app.getByRole("button", { name: "Export CSV file" }).click()
