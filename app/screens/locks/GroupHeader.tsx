@@ -1,7 +1,7 @@
 import noop from "lodash/noop"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 
 import { Badge } from "app/components/base/Badge"
@@ -21,8 +21,9 @@ import type { GroupItem } from "core/locks/lockTree"
 
 import { GroupCheckbox } from "./GroupCheckbox"
 
-/** A longer name, or large text, gets the whole width, with the summary below it. */
-const MAX_INLINE_NAME_LENGTH = 14
+/** The width of the margins, caret, count, longest summary and menu button together. */
+const RESERVED_WIDTH = 250
+const CHARACTER_WIDTH = 10
 
 interface GroupHeaderProps extends GroupItem {
   list: LockListStore
@@ -45,7 +46,10 @@ export const GroupHeader = observer(function GroupHeader({
   const { haptics } = useAppServices()
   const name = getGroupName(groups, groupId)
   const locks = groups.getLocksWithSubgroups(groupId)
-  const isInline = !useIsLargeText() && name.length <= MAX_INLINE_NAME_LENGTH
+  const indent = (depth - 1) * spacing.lg
+  const maxNameWidth = useWindowDimensions().width - RESERVED_WIDTH - indent
+  // Estimated from the name alone, so that a changing summary never moves the rows below.
+  const isInline = !useIsLargeText() && name.length * CHARACTER_WIDTH <= maxNameWidth
   const summary = summarizeGroup(locks)
   const formatCount = (total: string): string =>
     lockCount === locks.length
@@ -67,7 +71,7 @@ export const GroupHeader = observer(function GroupHeader({
     })
 
   return (
-    <Row gap="none" style={{ paddingLeft: spacing.xs + (depth - 1) * spacing.lg }}>
+    <Row gap="none" style={{ paddingLeft: spacing.xs + indent }}>
       <GestureDetector gesture={longPress} touchAction="pan-y">
         <View collapsable={false} style={[styles.content, isInline && styles.inlineContent]}>
           <Touchable

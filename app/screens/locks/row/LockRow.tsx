@@ -63,7 +63,7 @@ export const LockRow = observer(function LockRow({
         aria-checked={selection.isActive ? isSelected : undefined}
         disabled={isDisabled}
         onPress={handlePress}
-        style={styles.content}
+        style={[styles.content, !selection.isActive && styles.contentBesideButton]}
       >
         <LockTile lock={lock} />
         <Stack isFlexible>
@@ -112,6 +112,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     // Small enough that a status line can wrap without changing the row's height.
     paddingVertical: 6,
   },
+  contentBesideButton: { paddingRight: spacing.xs },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   lineItem: { maxWidth: "100%" },
   inlineButton: { paddingRight: spacing.md },
