@@ -32,7 +32,7 @@ export const locks = {
   summary: {
     unlocked: "{{count}} unlocked",
     unreachable: "{{count}} not reachable",
-    unknown: "{{count}} not seen yet",
+    unknown: "{{count}} not checked yet",
     all_locked: "All locked",
   },
   group: {

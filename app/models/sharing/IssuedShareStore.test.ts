@@ -168,6 +168,7 @@ describe("a revocation", () => {
     await advanceTime(120_000)
 
     expect(getState(office, share).status).toBe("revocation_pending")
+    expect(getState(office, share).locks).toMatchObject([{ isRevocationRefused: true }])
     expect(revokeShare).toHaveBeenCalledTimes(1)
   })
 

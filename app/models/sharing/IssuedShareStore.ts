@@ -27,6 +27,8 @@ export interface SharedLockState {
   serial: string
   name: string
   status: SharedLockStatus
+  /** The revocation is pending because the lock has no room to record it. */
+  isRevocationRefused: boolean
   /** Undefined if the lock has been removed from this phone. */
   lock: LockModel | undefined
 }
@@ -39,6 +41,7 @@ export interface ShareState {
 /** The shares that this phone has issued, and the delivery of their revocations. */
 export class IssuedShareStore {
   private readonly sharesById = observable.map<string, IssuedShare>([], { deep: false })
+  private readonly refusedShareIds = observable.set<string>()
 
   constructor(
     private readonly transport: LockTransport,
@@ -131,7 +134,10 @@ export class IssuedShareStore {
       const { serial } = sharedLock
       const lock = this.locks.findBySerial(serial)
       const name = lock?.record.name ?? sharedLock.name
-      return { serial, name, lock, status: this.getStatus(share, sharedLock) }
+      const status = this.getStatus(share, sharedLock)
+      const isRevocationRefused =
+        status === "revocation_pending" && this.refusedShareIds.has(sharedLock.shareId)
+      return { serial, name, lock, status, isRevocationRefused }
     })
     return { status: combineStatuses(locks.map(({ status }) => status)), locks }
   }
@@ -151,6 +157,7 @@ export class IssuedShareStore {
         if (!isLockError(error, "table_full")) {
           throw error
         }
+        runInAction(() => this.refusedShareIds.add(sharedLock.shareId))
       }
     }
   }

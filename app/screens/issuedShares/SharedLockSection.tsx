@@ -33,16 +33,18 @@ export function SharedLockSection({ title, locks }: SharedLockSectionProps): Rea
 const SharedLockRow = observer(function SharedLockRow({
   name,
   status,
+  isRevocationRefused,
   lock,
 }: SharedLockState): ReactElement {
   const navigation = useRootNavigation()
   const hasGrantsLink = status === "not_revocable" && lock && !lock.isShared && !lock.accessProblem
+  const textKey = isRevocationRefused ? "refused" : status
   return (
     <ListRow
       {...STATUS_STYLES[status]}
       title={name}
       subtitle={translate(
-        hasGrantsLink ? "sharing.issued.openGrants" : `sharing.issued.lockStatus.${status}`,
+        hasGrantsLink ? "sharing.issued.openGrants" : `sharing.issued.lockStatus.${textKey}`,
       )}
       onPress={hasGrantsLink ? () => navigation.navigate("Grants", { lockId: lock.id }) : undefined}
     />

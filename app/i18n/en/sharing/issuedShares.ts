@@ -21,6 +21,7 @@ export const issuedShares = {
   lockStatus: {
     active: "Opens with this share",
     revocation_pending: "Still opens until you're near it",
+    refused: "Its list of shares is full. Change its user PIN to end them all",
     revoked: "Revoked, confirmed by the lock",
     expired: "The share has expired",
     ended_by_pin_change: "Ended when the user PIN changed",
