@@ -24,7 +24,6 @@ const PREBUNDLED_MODULES = [
   "react/jsx-runtime",
   "react-native-gesture-handler",
   "react-native-gesture-handler/ReanimatedSwipeable",
-  "react-native-qrcode-svg",
   "react-native-reanimated",
   "react-native-reorderable-list",
   "react-native-worklets",
