@@ -17,9 +17,11 @@ export interface RunningApp extends AppStores {
 
 const launchers: Launcher[] = []
 
-afterEach(() => {
+export function stopAllApps(): void {
   launchers.splice(0).forEach((launcher) => launcher.stop())
-})
+}
+
+afterEach(stopAllApps)
 
 /** Starts the app without its screens. To restart it, stop `launcher` and launch again. */
 export async function launchStores(phone: TestPhone): Promise<RunningApp> {

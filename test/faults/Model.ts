@@ -1,5 +1,6 @@
 import { findErrorMessage } from "app/i18n/getErrorMessage"
 import type { SimulatedLock } from "dev/simulator/SimulatedLock"
+import { stopAllApps } from "test/launchStores"
 import { TestSite } from "test/TestSite"
 
 import { AccessLedger } from "./AccessLedger"
@@ -48,7 +49,7 @@ export class Model {
   }
 
   stop(): void {
-    this.phones.forEach(({ app }) => app.launcher.stop())
+    stopAllApps()
     jest.clearAllTimers()
   }
 }
