@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react"
 
 import { Button } from "app/components/base/Button"
+import { Row } from "app/components/base/Row"
 import { Sheet, type SheetProps } from "app/components/base/Sheet"
 import { TextField } from "app/components/base/TextField"
 import { translate } from "app/i18n/translate"
@@ -16,7 +17,7 @@ interface NameFormProps {
   onClose: () => void
 }
 
-/** A sheet with one text field, for naming a lock, a group or this phone. */
+/** A sheet with one text field. Once edited, only its buttons close it, so no typing is lost. */
 export function NameSheet({
   label,
   initialName,
@@ -25,10 +26,13 @@ export function NameSheet({
   onSave,
   ...sheet
 }: SheetProps & NameFormProps): ReactElement {
+  const [isEdited, setIsEdited] = useState(false)
+  if (isEdited && !sheet.isOpen) setIsEdited(false)
   return (
-    <Sheet {...sheet}>
+    <Sheet {...sheet} isDismissible={!isEdited}>
       <NameForm
         {...{ label, initialName, placeholder, confirmLabel, onSave }}
+        onEdit={() => setIsEdited(true)}
         onClose={sheet.onClose}
       />
     </Sheet>
@@ -42,8 +46,9 @@ function NameForm({
   placeholder,
   confirmLabel = translate("common.save"),
   onSave,
+  onEdit,
   onClose,
-}: NameFormProps): ReactElement {
+}: NameFormProps & { onEdit: () => void }): ReactElement {
   const [text, setText] = useState(initialName)
   const { run, isPending, errorMessage, clearError } = useAsyncAction()
 
@@ -67,10 +72,19 @@ function NameForm({
         onChangeText={(newText) => {
           setText(newText)
           clearError()
+          onEdit()
         }}
         onSubmitEditing={saveName}
       />
-      <Button label={confirmLabel} isLoading={isPending} onPress={saveName} />
+      <Row gap="sm">
+        <Button
+          isFlexible
+          preset="secondary"
+          label={translate("common.cancel")}
+          onPress={onClose}
+        />
+        <Button isFlexible label={confirmLabel} isLoading={isPending} onPress={saveName} />
+      </Row>
     </>
   )
 }

@@ -5,6 +5,7 @@ import ReorderableList from "react-native-reorderable-list"
 
 import { showToast } from "app/components/base/showToast"
 import { Text } from "app/components/base/Text"
+import { getGroupName } from "app/components/groups/groupLabels"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import type { GroupOutline } from "app/models/groups/GroupOutline"
@@ -47,7 +48,7 @@ export const OutlineList = observer(function OutlineList({
   async function dropLock(fromIndex: number, toIndex: number): Promise<void> {
     const move = await outline.dropLock(fromIndex, toIndex)
     if (move) {
-      const name = groups.findById(move.groupId)?.name ?? translate("status.ungrouped")
+      const name = getGroupName(groups, move.groupId)
       showToast(translate("status.movedTo", { name }))
     }
   }
