@@ -176,6 +176,7 @@ export default defineConfig(
     rules: {
       // A jest.mock factory cannot use the file's imports.
       "@typescript-eslint/no-require-imports": "off",
+      "jest/consistent-test-it": ["error", { fn: "test", withinDescribe: "test" }],
       "jest/expect-expect": ["error", { assertFunctionNames: ["expect", "expect*"] }],
       "jest/no-disabled-tests": "error",
       "jest/no-focused-tests": "error",

@@ -1,5 +1,7 @@
 import type { Page } from "@playwright/test"
 
+import { FRESH_LOCKS } from "dev/fixtures/locks"
+
 import { expectAccessible } from "./support/accessibility"
 import { fillField, pressButton } from "./support/commonSteps"
 import { expect, test } from "./support/fixtures"
@@ -51,7 +53,7 @@ test("the screens that add a lock are accessible", async ({ page }) => {
 test("a missing lock name moves the focus to its field", async ({ preview }) => {
   await pressButton(preview, "Add a lock")
   await pressButton(preview, /^DLC-4F2A91C7/)
-  await fillField(preview, "PIN", "2468")
+  await fillField(preview, "PIN", FRESH_LOCKS[0].userPin)
 
   await pressButton(preview, "Add lock")
 

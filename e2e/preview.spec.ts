@@ -1,3 +1,5 @@
+import { FRESH_LOCKS } from "dev/fixtures/locks"
+
 import { expectAccessible } from "./support/accessibility"
 import { expect, test } from "./support/fixtures"
 
@@ -65,7 +67,8 @@ test("a wide window shows the panel beside an accessible app", async ({ page, pr
 
   await preview.open("fresh")
 
-  await expect(preview.panel.getByText("User PIN 2468 · Admin PIN 135790")).toBeVisible()
+  const [{ userPin, adminPin }] = FRESH_LOCKS
+  await expect(preview.panel.getByText(`User PIN ${userPin} · Admin PIN ${adminPin}`)).toBeVisible()
   await expectAccessible(page)
 })
 

@@ -27,7 +27,7 @@ function readMessages(receiver: SecureChannel, packet: Uint8Array) {
 }
 
 describe("SecureChannel", () => {
-  it("delivers encrypted messages in order at any MTU", () => {
+  test("delivers encrypted messages in order at any MTU", () => {
     const messages = fc.array(
       fc.record({ id: fc.maxSafeNat(), data: fc.uint8Array({ size: "medium" }) }),
       { maxLength: 4 },
@@ -45,7 +45,7 @@ describe("SecureChannel", () => {
     )
   })
 
-  it("changes the receive key between two frames of one packet", () => {
+  test("changes the receive key between two frames of one packet", () => {
     const { sender, receiver } = createEncryptedPair()
     const firstFrame = sender.createFrame({ id: 1 })
     sender.setSendKey(NEXT_KEY)
@@ -55,32 +55,32 @@ describe("SecureChannel", () => {
     expect(receiver.readMessage()?.message).toEqual({ id: 2 })
   })
 
-  it("accepts plaintext until the peer's first encrypted frame", () => {
+  test("accepts plaintext until the peer's first encrypted frame", () => {
     const { receiver } = createEncryptedPair()
     receiver.appendPacket(new SecureChannel().createFrame({ type: "rejected" }))
     expect(receiver.readMessage()).toMatchObject({ isEncrypted: false })
   })
 
-  it("rejects plaintext after an encrypted frame", () => {
+  test("rejects plaintext after an encrypted frame", () => {
     const { sender, receiver } = createEncryptedPair()
     readMessages(receiver, sender.createFrame({ id: 1 }))
     const frame = new SecureChannel().createFrame({ id: 2 })
     expect(() => readMessages(receiver, frame)).toThrow(ProtocolError)
   })
 
-  it("rejects an encrypted frame before a key is set", () => {
+  test("rejects an encrypted frame before a key is set", () => {
     const frame = createEncryptedPair().sender.createFrame({ id: 1 })
     expect(() => readMessages(new SecureChannel(), frame)).toThrow(ProtocolError)
   })
 
-  it("rejects a replayed frame", () => {
+  test("rejects a replayed frame", () => {
     const { sender, receiver } = createEncryptedPair()
     const frame = sender.createFrame({ id: 1 })
     readMessages(receiver, frame)
     expect(() => readMessages(receiver, frame)).toThrow(ProtocolError)
   })
 
-  it("rejects an encrypted body with any bit flipped", () => {
+  test("rejects an encrypted body with any bit flipped", () => {
     fc.assert(
       fc.property(fc.nat(), fc.nat(7), (offset, bitIndex) => {
         const { sender, receiver } = createEncryptedPair()
@@ -93,7 +93,7 @@ describe("SecureChannel", () => {
     )
   })
 
-  it("rejects a random encrypted body of any length", () => {
+  test("rejects a random encrypted body of any length", () => {
     fc.assert(
       fc.property(fc.uint8Array({ size: "medium" }), (bytes) => {
         const frame = encodeFrame(concatBytes(Uint8Array.of(1), bytes))

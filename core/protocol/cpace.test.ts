@@ -2,11 +2,11 @@ import { createScalar, multiplyPoint } from "./cpace"
 import { ProtocolError } from "./ProtocolError"
 
 describe("multiplyPoint", () => {
-  it("rejects the identity element", () => {
+  test("rejects the identity element", () => {
     expect(() => multiplyPoint(createScalar(), new Uint8Array(32))).toThrow(ProtocolError)
   })
 
-  it("rejects a non-canonical encoding", () => {
+  test("rejects a non-canonical encoding", () => {
     expect(() => multiplyPoint(createScalar(), new Uint8Array(32).fill(0xff))).toThrow(
       ProtocolError,
     )

@@ -23,7 +23,7 @@ function decodeBodies(packets: Uint8Array[]) {
 }
 
 describe("framing", () => {
-  it("restores any sequence of bodies at any MTU", () => {
+  test("restores any sequence of bodies at any MTU", () => {
     fc.assert(
       fc.property(fc.array(bodies, { maxLength: 5 }), mtus, (expectedBodies, mtu) => {
         const packets = splitIntoPackets(concatBytes(...expectedBodies.map(encodeFrame)), mtu)
@@ -33,7 +33,7 @@ describe("framing", () => {
     )
   })
 
-  it("keeps every packet within the MTU and the attribute limit", () => {
+  test("keeps every packet within the MTU and the attribute limit", () => {
     const frame = encodeFrame(new Uint8Array(4096))
     fc.assert(
       fc.property(mtus, (mtu) => {
@@ -44,22 +44,22 @@ describe("framing", () => {
     )
   })
 
-  it("decodes the largest frame from one byte a packet", () => {
+  test("decodes the largest frame from one byte a packet", () => {
     const body = new Uint8Array(4096).fill(7)
     const packets = [...encodeFrame(body)].map((byte) => Uint8Array.of(byte))
     expect(decodeBodies(packets)).toEqual([body])
   })
 
-  it.each([0, 4097])("refuses to encode a body of %i bytes", (byteCount) => {
+  test.each([0, 4097])("refuses to encode a body of %i bytes", (byteCount) => {
     expect(() => encodeFrame(new Uint8Array(byteCount))).toThrow(RangeError)
   })
 
-  it.each([0, 4097, 0xffff])("rejects length %i before any of the body arrives", (length) => {
+  test.each([0, 4097, 0xffff])("rejects length %i before any of the body arrives", (length) => {
     const packet = Uint8Array.of(length >> 8, length & 0xff)
     expect(() => decodeBodies([packet])).toThrow(ProtocolError)
   })
 
-  it("fits the largest bulk message, encrypted, in 16 packets at any MTU", () => {
+  test("fits the largest bulk message, encrypted, in 16 packets at any MTU", () => {
     for (let mtu = 23; mtu <= 517; mtu++) {
       const frame = encodeFrame(new Uint8Array(1 + getMaxBulkMessageByteCount(mtu) + 16))
       expect(frame.length).toBeLessThanOrEqual(16 * getPacketByteCount(mtu))
@@ -68,11 +68,11 @@ describe("framing", () => {
 })
 
 describe("parseSerial", () => {
-  it("reads the serial from a lock's local name", () => {
+  test("reads the serial from a lock's local name", () => {
     expect(parseSerial("DLC-4F2A91C7")).toBe("4F2A91C7")
   })
 
-  it.each([null, "", "DLC-4f2a91c7", "DLC-4F2A91C", "DLC-4F2A91C70", "XDLC-4F2A91C7"])(
+  test.each([null, "", "DLC-4f2a91c7", "DLC-4F2A91C", "DLC-4F2A91C70", "XDLC-4F2A91C7"])(
     "returns null for %p",
     (localName) => {
       expect(parseSerial(localName)).toBeNull()

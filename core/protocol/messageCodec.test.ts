@@ -21,7 +21,7 @@ function getUnexpectedError(action: () => unknown) {
 }
 
 describe("decodeMessage", () => {
-  it.each([
+  test.each([
     ["no bytes", ""],
     ["an array", "80"],
     ["a byte string", "4100"],
@@ -38,13 +38,13 @@ describe("decodeMessage", () => {
     expect(() => decodeMessage(fromHex(hex))).toThrow(ProtocolError)
   })
 
-  it("reports nesting that overflows the stack as a ProtocolError", () => {
+  test("reports nesting that overflows the stack as a ProtocolError", () => {
     const nestedArrays = new Uint8Array(200_000).fill(0x81)
     const bytes = concatBytes(fromHex("a16161"), nestedArrays, Uint8Array.of(0))
     expect(() => decodeMessage(bytes)).toThrow(ProtocolError)
   })
 
-  it("throws only ProtocolError for random bytes", () => {
+  test("throws only ProtocolError for random bytes", () => {
     fc.assert(
       fc.property(fc.uint8Array({ maxLength: 4095, size: "medium" }), (bytes) => {
         expect(getUnexpectedError(() => decodeMessage(bytes))).toBeNull()
@@ -53,7 +53,7 @@ describe("decodeMessage", () => {
     )
   })
 
-  it("throws only ProtocolError for a valid message with one byte replaced", () => {
+  test("throws only ProtocolError for a valid message with one byte replaced", () => {
     fc.assert(
       fc.property(fc.nat(CHALLENGE_BYTES.length - 1), fc.nat(255), (index, byte) => {
         const bytes = CHALLENGE_BYTES.slice()
@@ -67,22 +67,22 @@ describe("decodeMessage", () => {
 })
 
 describe("parseMessage", () => {
-  it("ignores unknown keys", () => {
+  test("ignores unknown keys", () => {
     const challenge = decodeMessage(CHALLENGE_BYTES)
     expect(parseMessage(challengeSchema, { ...challenge, extension: 1 })).toEqual(challenge)
   })
 
-  it("names the invalid field", () => {
+  test("names the invalid field", () => {
     const challenge = { ...decodeMessage(CHALLENGE_BYTES), nonce: new Uint8Array(15) }
     expect(() => parseMessage(challengeSchema, challenge)).toThrow(/16 bytes[^]*nonce/)
   })
 
-  it("rejects an empty page that announces more", () => {
+  test("rejects an empty page that announces more", () => {
     const page = { logEntries: [], hasMore: true, hasGap: false }
     expect(() => parseMessage(resultSchemas.read_log, page)).toThrow(ProtocolError)
   })
 
-  it("throws only ProtocolError for any value against any schema", () => {
+  test("throws only ProtocolError for any value against any schema", () => {
     const schemas = fc.constantFrom<Parameters<typeof parseMessage<unknown>>[0]>(
       startHandshakeSchema,
       requestSchema,
@@ -102,7 +102,7 @@ describe("parseMessage", () => {
 })
 
 describe("encodeMessage", () => {
-  it("omits undefined properties", () => {
+  test("omits undefined properties", () => {
     expect(encodeMessage({ id: 1, label: undefined })).toEqual(encodeMessage({ id: 1 }))
   })
 })

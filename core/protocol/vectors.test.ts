@@ -57,14 +57,14 @@ describe.each([
     return channel
   }
 
-  it("encodes to the expected frames", () => {
+  test("encodes to the expected frames", () => {
     const channel = createChannel()
     for (const { message, frame } of frames) {
       expect(toHex(channel.createFrame(decodeByteStrings(message)))).toBe(frame)
     }
   })
 
-  it("decodes to the expected messages", () => {
+  test("decodes to the expected messages", () => {
     const channel = createChannel()
     for (const { message, frame } of frames) {
       channel.appendPacket(fromHex(frame))
@@ -76,12 +76,12 @@ describe.each([
 describe("CPace", () => {
   const cpace = mapValues(pinHandshake.cpace, (hex) => fromHex(hex))
 
-  it("builds sid from the challenge hash and the phone's nonce", () => {
+  test("builds sid from the challenge hash and the phone's nonce", () => {
     const nonce = fromHex(pinHandshake.startPinHandshake.message.nonce)
     expect(createSid(fromHex(challenge.challengeHash), nonce)).toEqual(cpace.sid)
   })
 
-  it("derives the generator", () => {
+  test("derives the generator", () => {
     const { serial } = challenge.message
     const generator = deriveGenerator({
       pin: pinHandshake.pin,
@@ -92,12 +92,12 @@ describe("CPace", () => {
     expect(generator).toEqual(cpace.generator)
   })
 
-  it("computes both public points", () => {
+  test("computes both public points", () => {
     expect(multiplyPoint(cpace.ya, cpace.generator)).toEqual(cpace.Ya)
     expect(multiplyPoint(cpace.yb, cpace.generator)).toEqual(cpace.Yb)
   })
 
-  it.each([
+  test.each([
     { peer: "phone", scalar: cpace.ya, peerPoint: cpace.Yb },
     { peer: "lock", scalar: cpace.yb, peerPoint: cpace.Ya },
   ])("derives ISK on the $peer", ({ scalar, peerPoint }) => {
@@ -106,12 +106,12 @@ describe("CPace", () => {
     expect(deriveIsk(input)).toEqual(cpace.ISK)
   })
 
-  it("computes both confirmation tags", () => {
+  test("computes both confirmation tags", () => {
     expect(computeTag(cpace.ISK, cpace.sid, cpace.Ya)).toEqual(cpace.Ta)
     expect(computeTag(cpace.ISK, cpace.sid, cpace.Yb)).toEqual(cpace.Tb)
   })
 
-  it("derives the session keys", () => {
+  test("derives the session keys", () => {
     expect(mapValues(deriveSessionKeys(cpace.ISK, cpace.sid), toHex)).toEqual(
       pinHandshake.sessionKeys,
     )
@@ -119,12 +119,12 @@ describe("CPace", () => {
 })
 
 describe("credential handshake", () => {
-  it("hashes the body of the challenge frame", () => {
+  test("hashes the body of the challenge frame", () => {
     const body = getFrameBody(fromHex(challenge.frame))
     expect(toHex(hashChallenge(body))).toBe(challenge.challengeHash)
   })
 
-  it.each([
+  test.each([
     { name: "credential", secret: credential.key, session: credentialSession },
     { name: "share", secret: share.claims.key, session: shareSession },
   ])("derives the session keys of a $name", ({ secret, session }) => {
@@ -135,11 +135,11 @@ describe("credential handshake", () => {
 })
 
 describe("ticket", () => {
-  it("derives the ticket key", () => {
+  test("derives the ticket key", () => {
     expect(toHex(deriveTicketKey(fromHex(credential.key)))).toBe(share.ticketKey)
   })
 
-  it("seals the claims", () => {
+  test("seals the claims", () => {
     const claims = { ...share.claims, key: fromHex(share.claims.key) }
     const ticket = sealTicket(fromHex(credential.key), fromHex(share.shareId), claims)
     expect(toHex(ticket)).toBe(share.ticket)

@@ -22,7 +22,7 @@ async function createAdminHarness() {
 }
 
 describe("readLog", () => {
-  it.each([23, 185, 517])("returns every entry once across pages at MTU %i", async (mtu) => {
+  test.each([23, 185, 517])("returns every entry once across pages at MTU %i", async (mtu) => {
     const harness = new TransportHarness({ mtu })
     const expectedEntries = appendLogEntries(harness, 60)
     await harness.connect()
@@ -36,7 +36,7 @@ describe("readLog", () => {
     expect(logEntries).toEqual(expectedEntries)
   })
 
-  it("reports overwritten entries as a gap", async () => {
+  test("reports overwritten entries as a gap", async () => {
     const harness = new TransportHarness()
     appendLogEntries(harness, 1_005)
     await harness.connect()
@@ -46,7 +46,7 @@ describe("readLog", () => {
 })
 
 describe("admin requests", () => {
-  it("changes only the given settings and reports the new status", async () => {
+  test("changes only the given settings and reports the new status", async () => {
     const { transport, bleId, statuses } = await createAdminHarness()
     await waitForResult(transport.setSettings(bleId, { delayEnabled: true }))
     expect(statuses.at(-1)?.settings).toEqual({
@@ -56,19 +56,19 @@ describe("admin requests", () => {
     })
   })
 
-  it("changes a PIN and keeps its leading zeros", async () => {
+  test("changes a PIN and keeps its leading zeros", async () => {
     const { transport, bleId, lock } = await createAdminHarness()
     const logEntry = await waitForResult(transport.setPin(bleId, "user", "0042"))
     expect(lock.pins.user).toBe("0042")
     expect(logEntry?.action).toBe("pin_change")
   })
 
-  it("passes on the lock's refusal", async () => {
+  test("passes on the lock's refusal", async () => {
     const { transport, bleId } = await createAdminHarness()
     await expectLockError(transport.setPin(bleId, "user", LOCK_OPTIONS.adminPin), "pin_conflict")
   })
 
-  it("refuses a malformed PIN without writing it or quoting it", async () => {
+  test("refuses a malformed PIN without writing it or quoting it", async () => {
     const { transport, bleId, packets } = await createAdminHarness()
     packets.length = 0
     await expect(transport.setPin(bleId, "user", "123456789")).rejects.toMatchObject({
@@ -79,7 +79,7 @@ describe("admin requests", () => {
     expect(packets).toEqual([])
   })
 
-  it("lists the grants of every page", async () => {
+  test("lists the grants of every page", async () => {
     const harness = new TransportHarness({ mtu: 23 })
     const labels = range(10).map((index) => `Phone ${index}`)
     labels.forEach((label) => harness.lock.provisionCredential("user", label))
@@ -88,7 +88,7 @@ describe("admin requests", () => {
     expect(grants.map(({ label }) => label)).toEqual([...labels, "Phone"])
   })
 
-  it("revokes a listed grant", async () => {
+  test("revokes a listed grant", async () => {
     const harness = await createAdminHarness()
     const { transport, bleId, lock } = harness
     const lostCredential = lock.provisionCredential("user", "Lost phone")
@@ -99,7 +99,7 @@ describe("admin requests", () => {
     await expectLockError(harness.startConnect(lostCredential), "unknown_credential")
   })
 
-  it("refuses a malformed grant id", async () => {
+  test("refuses a malformed grant id", async () => {
     const { transport, bleId } = await createAdminHarness()
     await expectLockError(transport.revokeGrant(bleId, "xyz"), "invalid_request")
   })

@@ -24,13 +24,13 @@ function createScenario(mtu = 185) {
 }
 
 describe("opening", () => {
-  it("fails with unsupported_version whatever else a newer challenge holds", async () => {
+  test("fails with unsupported_version whatever else a newer challenge holds", async () => {
     const { harness, lock } = createScenario()
     lock.challenge = { type: "challenge", version: 2 }
     await expectLockError(harness.startConnect(lock.credential, lock.serial), "unsupported_version")
   })
 
-  it("refuses a plaintext response to open_session", async () => {
+  test("refuses a plaintext response to open_session", async () => {
     const { harness, lock } = createScenario()
     lock.replies = []
     const attempt = harness.startConnect(lock.credential, lock.serial)
@@ -40,7 +40,7 @@ describe("opening", () => {
     await expectLockError(attempt, "protocol_error")
   })
 
-  it("returns the newer status when an event follows the response in one packet", async () => {
+  test("returns the newer status when an event follows the response in one packet", async () => {
     const { harness, lock, connect } = createScenario(517)
     const event = { type: "status", status: { ...SCRIPTED_STATUS, state: "unlocked" } }
     lock.replies = [[OPEN_SESSION_RESPONSE, event]]
@@ -50,14 +50,14 @@ describe("opening", () => {
 })
 
 describe("in a session", () => {
-  it("ignores an unknown event type", async () => {
+  test("ignores an unknown event type", async () => {
     const { harness, lock, bleId, connect } = createScenario()
     lock.replies.push([{ type: "door_opened" }, { id: 2, result: { status: SCRIPTED_STATUS } }])
     await connect()
     expect((await waitForResult(harness.transport.readStatus(bleId))).battery).toBe(80)
   })
 
-  it.each([
+  test.each([
     ["another request's id", { id: 3, result: { status: SCRIPTED_STATUS } }],
     ["neither result nor error", { id: 2 }],
     ["an unknown error", { id: 2, error: "overheated" }],
@@ -72,7 +72,7 @@ describe("in a session", () => {
     expect(harness.statuses).toEqual([])
   })
 
-  it("ends the connection on an invalid point in an admin handshake", async () => {
+  test("ends the connection on an invalid point in an admin handshake", async () => {
     const { harness, lock, bleId, connect } = createScenario()
     const result = { point: new Uint8Array(32), tag: new Uint8Array(32), remainingAttemptCount: 2 }
     lock.replies.push([{ id: 2, result }])
@@ -81,7 +81,7 @@ describe("in a session", () => {
     expect(harness.disconnectionCodes).toEqual(["protocol_error"])
   })
 
-  it("ends only the sender's connection on a malformed frame, at any MTU", async () => {
+  test("ends only the sender's connection on a malformed frame, at any MTU", async () => {
     const frames = fc.oneof(
       fc.constantFrom(Uint8Array.of(0, 0), Uint8Array.of(0x10, 0x01)),
       fc

@@ -17,7 +17,7 @@ afterEach(() => {
   jest.clearAllTimers()
 })
 
-it("does not call the GattClient when constructed", () => {
+test("does not call the GattClient when constructed", () => {
   const gattClient = {
     subscribeToBluetoothState: jest.fn(),
     startScan: jest.fn(),
@@ -29,13 +29,13 @@ it("does not call the GattClient when constructed", () => {
 })
 
 describe("connect", () => {
-  it("writes the handshake and open_session in one packet", async () => {
+  test("writes the handshake and open_session in one packet", async () => {
     const harness = new TransportHarness()
     await harness.connect()
     expect(harness.getPackets("to_lock")).toHaveLength(1)
   })
 
-  it("fails with out_of_range after 10 s for an absent lock", async () => {
+  test("fails with out_of_range after 10 s for an absent lock", async () => {
     const harness = new TransportHarness()
     harness.radio.setInRange(harness.serial, false)
     const attempt = harness.startConnect()
@@ -43,7 +43,7 @@ describe("connect", () => {
     await expectLockError(attempt, "out_of_range")
   })
 
-  it("counts the handshake toward the connect timeout", async () => {
+  test("counts the handshake toward the connect timeout", async () => {
     const harness = new TransportHarness()
     harness.radio.setResponseDelay(harness.serial, 4_800)
     const attempt = harness.startConnect()
@@ -51,14 +51,14 @@ describe("connect", () => {
     await expectLockError(attempt, "out_of_range")
   })
 
-  it("reports a drop during the handshake only through its promise", async () => {
+  test("reports a drop during the handshake only through its promise", async () => {
     const harness = new TransportHarness()
     harness.radio.dropAfterPackets(harness.serial, "to_lock", 1)
     await expectLockError(harness.startConnect(), "out_of_range")
     expect(harness.disconnections).toEqual([])
   })
 
-  it("fails with unknown_credential for a credential that the lock lacks", async () => {
+  test("fails with unknown_credential for a credential that the lock lacks", async () => {
     const credential = encodeCredential({
       credentialId: new Uint8Array(12),
       key: new Uint8Array(32),
@@ -66,14 +66,14 @@ describe("connect", () => {
     await expectLockError(new TransportHarness().startConnect(credential), "unknown_credential")
   })
 
-  it("fails with missing_credential for a malformed credential", async () => {
+  test("fails with missing_credential for a malformed credential", async () => {
     await expectLockError(
       new TransportHarness().startConnect("not a credential"),
       "missing_credential",
     )
   })
 
-  it("writes nothing to a lock with another serial", async () => {
+  test("writes nothing to a lock with another serial", async () => {
     const harness = new TransportHarness()
     const credential = harness.lock.provisionCredential("user", "Phone")
     const options = { serial: "FFFFFFFF", credential, label: "Phone" }
@@ -81,13 +81,13 @@ describe("connect", () => {
     expect(harness.getPackets("to_lock")).toEqual([])
   })
 
-  it("fails with bluetooth_unavailable while Bluetooth is off", async () => {
+  test("fails with bluetooth_unavailable while Bluetooth is off", async () => {
     const harness = new TransportHarness()
     harness.gattClient.setBluetoothState("off")
     await expectLockError(harness.startConnect(), "bluetooth_unavailable")
   })
 
-  it("cancels an earlier attempt to the same lock", async () => {
+  test("cancels an earlier attempt to the same lock", async () => {
     const harness = new TransportHarness()
     const firstAttempt = harness.startConnect()
     const secondAttempt = harness.startConnect()
@@ -98,14 +98,14 @@ describe("connect", () => {
 })
 
 describe("disconnection", () => {
-  it("rejects a pending attempt with cancelled", async () => {
+  test("rejects a pending attempt with cancelled", async () => {
     const harness = new TransportHarness()
     const attempt = harness.startConnect()
     harness.transport.disconnect(harness.bleId)
     await expectLockError(attempt, "cancelled")
   })
 
-  it("is not reported when the app caused it", async () => {
+  test("is not reported when the app caused it", async () => {
     const harness = new TransportHarness()
     await harness.connect()
     await harness.connect()
@@ -114,21 +114,21 @@ describe("disconnection", () => {
     expect(harness.disconnections).toEqual([])
   })
 
-  it("is reported as connection_lost when the lock leaves range", async () => {
+  test("is reported as connection_lost when the lock leaves range", async () => {
     const harness = new TransportHarness()
     await harness.connect()
     harness.radio.setInRange(harness.serial, false)
     expect(harness.disconnectionCodes).toEqual(["connection_lost"])
   })
 
-  it("is reported as bluetooth_unavailable when Bluetooth turns off", async () => {
+  test("is reported as bluetooth_unavailable when Bluetooth turns off", async () => {
     const harness = new TransportHarness()
     await harness.connect()
     harness.gattClient.setBluetoothState("off")
     expect(harness.disconnectionCodes).toEqual(["bluetooth_unavailable"])
   })
 
-  it("leaves no timer and no Bluetooth listener", async () => {
+  test("leaves no timer and no Bluetooth listener", async () => {
     const harness = new TransportHarness()
     const { transport, gattClient, bleId } = harness
     const unsubscribe = jest.fn()
@@ -146,7 +146,7 @@ describe("disconnection", () => {
 })
 
 describe("keep-alive", () => {
-  it("requests the status after 30 s without a request", async () => {
+  test("requests the status after 30 s without a request", async () => {
     const harness = new TransportHarness()
     await harness.connect()
     await jest.advanceTimersByTimeAsync(29_000)
@@ -155,7 +155,7 @@ describe("keep-alive", () => {
     expect(harness.statuses).toHaveLength(1)
   })
 
-  it("keeps an idle session open past the lock's idle timeout", async () => {
+  test("keeps an idle session open past the lock's idle timeout", async () => {
     const harness = new TransportHarness()
     await harness.connect()
     await jest.advanceTimersByTimeAsync(10 * 60_000)
@@ -164,7 +164,7 @@ describe("keep-alive", () => {
 })
 
 describe("status subscribers", () => {
-  it("receive a change that the phone did not request", async () => {
+  test("receive a change that the phone did not request", async () => {
     const harness = new TransportHarness()
     await harness.connect()
     harness.lock.setState("unlocked")
@@ -172,7 +172,7 @@ describe("status subscribers", () => {
     expect(harness.statuses).toEqual([harness.lock.status])
   })
 
-  it("cannot end the connection by throwing", async () => {
+  test("cannot end the connection by throwing", async () => {
     const harness = new TransportHarness()
     const { transport, bleId } = harness
     const laterListener = jest.fn()

@@ -29,7 +29,7 @@ async function connectScriptedLock() {
 }
 
 describe("command", () => {
-  it.each([
+  test.each([
     { command: "unlock", initialState: "locked", state: "unlocked" },
     { command: "lock", initialState: "unlocked", state: "locked" },
   ] as const)(
@@ -43,37 +43,37 @@ describe("command", () => {
     },
   )
 
-  it("reports the new status before it resolves", async () => {
+  test("reports the new status before it resolves", async () => {
     await harness.connect()
     const stateOnResolution = startUnlock().then(() => harness.statuses[0]?.state)
     expect(await waitForResult(stateOnResolution)).toBe("unlocked")
   })
 
-  it("takes one round trip on an open connection", async () => {
+  test("takes one round trip on an open connection", async () => {
     await harness.connect()
     harness.packets.length = 0
     await waitForResult(startUnlock())
     expect(harness.countRoundTrips()).toBe(1)
   })
 
-  it("takes three round trips from the subscription", async () => {
+  test("takes three round trips from the subscription", async () => {
     await harness.connect()
     await waitForResult(startUnlock())
     expect(harness.countRoundTrips()).toBe(3)
   })
 
-  it("fails with not_connected without a session", async () => {
+  test("fails with not_connected without a session", async () => {
     await expectLockError(startUnlock(), "not_connected")
   })
 
-  it("reports a jam with its log entry and keeps the connection", async () => {
+  test("reports a jam with its log entry and keeps the connection", async () => {
     await harness.connect()
     harness.lock.setJammed(true)
     await expectLockError(startUnlock(), "jammed", { logEntry: { result: "failed" } })
     expect(harness.disconnections).toEqual([])
   })
 
-  it("times out 5 s after the write and disconnects", async () => {
+  test("times out 5 s after the write and disconnects", async () => {
     await harness.connect()
     harness.radio.setResponseDelay(harness.serial, 6_000)
     const command = startUnlock()
@@ -82,7 +82,7 @@ describe("command", () => {
     expect(harness.disconnectionCodes).toEqual(["timeout"])
   })
 
-  it("is not resent after its response is lost", async () => {
+  test("is not resent after its response is lost", async () => {
     await harness.connect()
     harness.radio.dropAfterPackets(harness.serial, "to_phone", 0)
     await expectLockError(startUnlock(), "connection_lost")
@@ -91,7 +91,7 @@ describe("command", () => {
     expect(harness.lock.motorRunCount).toBe(1)
   })
 
-  it("moves nothing when it arrives after its deadline", async () => {
+  test("moves nothing when it arrives after its deadline", async () => {
     await harness.connect()
     harness.radio.setRequestDelay(harness.serial, 3_100)
     await expectLockError(startUnlock(), "deadline_exceeded")
@@ -99,7 +99,7 @@ describe("command", () => {
     expect(harness.disconnectionCodes).toEqual(["deadline_exceeded"])
   })
 
-  it("meets its deadline after the wall clock changes", async () => {
+  test("meets its deadline after the wall clock changes", async () => {
     await harness.connect()
     jest.setSystemTime(Date.now() - 3_600_000)
     await jest.advanceTimersByTimeAsync(20_000)
@@ -107,7 +107,7 @@ describe("command", () => {
     expect(harness.lock.state).toBe("unlocked")
   })
 
-  it("computes deadlineMs from the last status at the time of the write", async () => {
+  test("computes deadlineMs from the last status at the time of the write", async () => {
     const { lock, bleId } = await connectScriptedLock()
     const requests = Promise.allSettled([harness.transport.readStatus(bleId), startUnlock(bleId)])
     await jest.advanceTimersByTimeAsync(2_000)
@@ -118,7 +118,7 @@ describe("command", () => {
     expect(lock.requests.at(-1)).toMatchObject({ type: "set_lock_state", deadlineMs: 3_700 })
   })
 
-  it("is dropped unwritten after waiting 5 s in the queue", async () => {
+  test("is dropped unwritten after waiting 5 s in the queue", async () => {
     const { lock, bleId } = await connectScriptedLock()
     const transfer = harness.transport.sendFirmware(bleId, new Uint8Array(1), jest.fn())
     await expectLockError(startUnlock(bleId), "not_connected")
@@ -130,7 +130,7 @@ describe("command", () => {
 })
 
 describe("queue", () => {
-  it("writes commands before other waiting requests, in call order", async () => {
+  test("writes commands before other waiting requests, in call order", async () => {
     const { transport, bleId } = harness
     await harness.connect()
     const completionOrder: string[] = []
@@ -145,7 +145,7 @@ describe("queue", () => {
     expect(completionOrder).toEqual(["status", "unlock", "lock", "log"])
   })
 
-  it("distinguishes written from unwritten requests when the connection ends", async () => {
+  test("distinguishes written from unwritten requests when the connection ends", async () => {
     await harness.connect()
     const outcomes = Promise.allSettled([startUnlock(), startUnlock()])
     harness.radio.dropConnections(harness.serial)

@@ -14,7 +14,7 @@ function createScenario() {
 }
 
 describe("scan", () => {
-  it("reports a lock with the serial from its name", async () => {
+  test("reports a lock with the serial from its name", async () => {
     const { transport, bleId, serial } = createScenario()
     const listener = jest.fn()
     transport.scan(listener)
@@ -22,7 +22,7 @@ describe("scan", () => {
     expect(listener).toHaveBeenCalledWith({ bleId, serial, rssi: -60 })
   })
 
-  it("skips an advertisement without a lock's name", () => {
+  test("skips an advertisement without a lock's name", () => {
     const { transport, startScan } = createScenario()
     const listener = jest.fn()
     transport.scan(listener)
@@ -30,7 +30,7 @@ describe("scan", () => {
     expect(listener).not.toHaveBeenCalled()
   })
 
-  it("shares one scan until its last listener leaves", () => {
+  test("shares one scan until its last listener leaves", () => {
     const { transport, gattClient, startScan } = createScenario()
     const stopFirst = transport.scan(jest.fn())
     const stopSecond = transport.scan(jest.fn())
@@ -41,14 +41,14 @@ describe("scan", () => {
     expect(startScan).toHaveBeenCalledTimes(1)
   })
 
-  it("leaves no timer after its last listener leaves", () => {
+  test("leaves no timer after its last listener leaves", () => {
     const { transport } = createScenario()
     const idleTimerCount = jest.getTimerCount()
     transport.scan(jest.fn())()
     expect(jest.getTimerCount()).toBe(idleTimerCount)
   })
 
-  it("starts at most 4 times in 30 s, and then resumes", async () => {
+  test("starts at most 4 times in 30 s, and then resumes", async () => {
     const { transport, gattClient, startScan } = createScenario()
     for (let index = 0; index < 10; index++) {
       transport.scan(jest.fn())()
@@ -60,7 +60,7 @@ describe("scan", () => {
     expect(gattClient.isScanning).toBe(true)
   })
 
-  it("restarts after an error", async () => {
+  test("restarts after an error", async () => {
     const { transport, startScan } = createScenario()
     transport.scan(jest.fn())
     startScan.mock.calls[0]?.[1](new Error("Scan failed"))
@@ -68,7 +68,7 @@ describe("scan", () => {
     expect(startScan).toHaveBeenCalledTimes(2)
   })
 
-  it("waits while Bluetooth is off and restarts when it returns", async () => {
+  test("waits while Bluetooth is off and restarts when it returns", async () => {
     const { transport, gattClient, startScan } = createScenario()
     transport.scan(jest.fn())
     gattClient.setBluetoothState("off")
@@ -78,7 +78,7 @@ describe("scan", () => {
     expect(gattClient.isScanning).toBe(true)
   })
 
-  it("restarts every 5 minutes", async () => {
+  test("restarts every 5 minutes", async () => {
     const { transport, startScan } = createScenario()
     startScan.mockReturnValue(jest.fn())
     transport.scan(jest.fn())

@@ -28,26 +28,26 @@ async function createScenario(mtu = DEFAULT_RADIO_OPTIONS.mtu) {
 }
 
 describe("sendFirmware", () => {
-  it.each([23, 185, 517])("installs an image at MTU %i", async (mtu) => {
+  test.each([23, 185, 517])("installs an image at MTU %i", async (mtu) => {
     const { harness, startTransfer } = await createScenario(mtu)
     const logEntry = await waitForResult(startTransfer())
     expect(logEntry).toMatchObject({ action: "firmware", result: "ok" })
     expect((await harness.connect()).firmwareVersion).toBe("2.0.0")
   })
 
-  it("ends the session after the commit", async () => {
+  test("ends the session after the commit", async () => {
     const { harness, startTransfer } = await createScenario()
     await waitForResult(startTransfer())
     expect(harness.disconnectionCodes).toEqual(["connection_lost"])
   })
 
-  it("reports progress up to the image's size", async () => {
+  test("reports progress up to the image's size", async () => {
     const { onProgress, startTransfer } = await createScenario()
     await waitForResult(startTransfer())
     expect(onProgress).toHaveBeenLastCalledWith(IMAGE.length)
   })
 
-  it.each([23, 185])("fills 16 packets a request at MTU %i", async (mtu) => {
+  test.each([23, 185])("fills 16 packets a request at MTU %i", async (mtu) => {
     const { harness, onProgress, startTransfer } = await createScenario(mtu)
     const packetCounts: number[] = []
     onProgress.mockImplementation(() => {
@@ -58,7 +58,7 @@ describe("sendFirmware", () => {
     expect(new Set(packetCounts.slice(1, -1))).toEqual(new Set([16]))
   })
 
-  it("uses at least 60% of the radio's capacity for a 256 KB image", async () => {
+  test("uses at least 60% of the radio's capacity for a 256 KB image", async () => {
     const { startTransfer } = await createScenario()
     const { mtu, packetsPerInterval, connectionIntervalMs } = DEFAULT_RADIO_OPTIONS
     const image = buildFirmwareImage({
@@ -73,7 +73,7 @@ describe("sendFirmware", () => {
     expect(image.length / capacityByteCount).toBeGreaterThanOrEqual(0.6)
   })
 
-  it("lets a command run before the transfer ends", async () => {
+  test("lets a command run before the transfer ends", async () => {
     const { harness, startTransfer } = await createScenario(23)
     const transfer = startTransfer()
     await jest.advanceTimersByTimeAsync(500)
@@ -82,19 +82,19 @@ describe("sendFirmware", () => {
     expect(harness.lock.logEntries.map(({ action }) => action)).toEqual(["unlock", "firmware"])
   })
 
-  it("rejects an image that the lock refuses", async () => {
+  test("rejects an image that the lock refuses", async () => {
     const { startTransfer } = await createScenario()
     await expectLockError(startTransfer(IMAGE.slice(0, -1)), "image_rejected")
   })
 
-  it("rejects when the connection drops before the commit", async () => {
+  test("rejects when the connection drops before the commit", async () => {
     const { harness, startTransfer } = await createScenario()
     harness.radio.dropAfterPackets(harness.serial, "to_lock", 20)
     await expectLockError(startTransfer(), "connection_lost")
     expect(harness.lock.firmwareVersion).toBe("1.2.0")
   })
 
-  it("resolves with null when the commit's response is lost", async () => {
+  test("resolves with null when the commit's response is lost", async () => {
     const { harness, onProgress, startTransfer } = await createScenario()
     onProgress.mockImplementation((sentByteCount) => {
       if (sentByteCount === IMAGE.length) {

@@ -22,7 +22,7 @@ async function failPinAttempts(harness: TransportHarness, attemptCount: number) 
 }
 
 describe("writePin", () => {
-  it.each([
+  test.each([
     { level: "user", pin: userPin },
     { level: "admin", pin: adminPin },
   ])("opens a session at level $level with that level's PIN", async ({ level, pin }) => {
@@ -33,27 +33,27 @@ describe("writePin", () => {
     })
   })
 
-  it("returns a credential that opens a later session", async () => {
+  test("returns a credential that opens a later session", async () => {
     const harness = new TransportHarness()
     const { credential } = await waitForResult(harness.startWritePin(userPin))
     expect((await harness.connect(credential)).status.battery).toBe(87)
   })
 
-  it("adds and unlocks a lock at MTU 23", async () => {
+  test("adds and unlocks a lock at MTU 23", async () => {
     const harness = new TransportHarness({ mtu: 23 })
     await waitForResult(harness.startWritePin(adminPin))
     await waitForResult(harness.transport.command(harness.bleId, "unlock"))
     expect(harness.lock.state).toBe("unlocked")
   })
 
-  it("truncates a long label", async () => {
+  test("truncates a long label", async () => {
     const harness = new TransportHarness()
     await waitForResult(harness.startWritePin(userPin, "🔑".repeat(20)))
     const logEntry = await waitForResult(harness.transport.command(harness.bleId, "unlock"))
     expect(logEntry?.label).toBe("🔑".repeat(16))
   })
 
-  it("rejects a wrong PIN and disconnects", async () => {
+  test("rejects a wrong PIN and disconnects", async () => {
     const harness = new TransportHarness()
     await expectLockError(harness.startWritePin(WRONG_PIN), "pin_rejected", {
       retryAfterMs: undefined,
@@ -61,7 +61,7 @@ describe("writePin", () => {
     expect(harness.lock.connectionCount).toBe(0)
   })
 
-  it("reports the block that the third wrong PIN starts", async () => {
+  test("reports the block that the third wrong PIN starts", async () => {
     const harness = new TransportHarness()
     await failPinAttempts(harness, 2)
     await expectLockError(harness.startWritePin(WRONG_PIN), "pin_rejected", {
@@ -69,7 +69,7 @@ describe("writePin", () => {
     })
   })
 
-  it("reports throttled for the correct PIN during a block", async () => {
+  test("reports throttled for the correct PIN during a block", async () => {
     const harness = new TransportHarness()
     await failPinAttempts(harness, 3)
     await expectLockError(harness.startWritePin(userPin), "throttled", {
@@ -77,14 +77,14 @@ describe("writePin", () => {
     })
   })
 
-  it("accepts the correct PIN after a block", async () => {
+  test("accepts the correct PIN after a block", async () => {
     const harness = new TransportHarness()
     await failPinAttempts(harness, 3)
     await jest.advanceTimersByTimeAsync(60_000)
     expect((await waitForResult(harness.startWritePin(userPin))).level).toBe("user")
   })
 
-  it("reports no delay while only the admin level is blocked", async () => {
+  test("reports no delay while only the admin level is blocked", async () => {
     const harness = new TransportHarness()
     await failPinAttempts(harness, 2)
     await waitForResult(harness.startWritePin(userPin))
@@ -93,7 +93,7 @@ describe("writePin", () => {
     })
   })
 
-  it("reports throttled when one level was not checked", async () => {
+  test("reports throttled when one level was not checked", async () => {
     const harness = new TransportHarness()
     await failPinAttempts(harness, 2)
     await waitForResult(harness.startWritePin(userPin))
@@ -103,7 +103,7 @@ describe("writePin", () => {
 })
 
 describe("verifyAdminPin", () => {
-  it("is required even after adding the lock with the admin PIN", async () => {
+  test("is required even after adding the lock with the admin PIN", async () => {
     const harness = new TransportHarness()
     const { transport, bleId } = harness
     await waitForResult(harness.startWritePin(adminPin))
@@ -111,7 +111,7 @@ describe("verifyAdminPin", () => {
     await expectLockError(transport.listGrants(bleId), "forbidden")
   })
 
-  it("grants rights that end with the connection", async () => {
+  test("grants rights that end with the connection", async () => {
     const harness = new TransportHarness()
     await harness.connectAsAdmin()
     expect(harness.transport.hasAdminRights(harness.bleId)).toBe(true)
@@ -119,7 +119,7 @@ describe("verifyAdminPin", () => {
     expect(harness.transport.hasAdminRights(harness.bleId)).toBe(false)
   })
 
-  it("rejects a wrong PIN and keeps the session", async () => {
+  test("rejects a wrong PIN and keeps the session", async () => {
     const harness = new TransportHarness()
     const { transport, bleId } = harness
     await harness.connect()
@@ -129,7 +129,7 @@ describe("verifyAdminPin", () => {
     expect((await waitForResult(transport.readStatus(bleId))).state).toBe("locked")
   })
 
-  it("reports the block after three wrong PINs", async () => {
+  test("reports the block after three wrong PINs", async () => {
     const harness = new TransportHarness()
     const verifyPin = (pin: string) => harness.transport.verifyAdminPin(harness.bleId, pin)
     await harness.connect()
@@ -139,7 +139,7 @@ describe("verifyAdminPin", () => {
     await expectLockError(verifyPin(adminPin), "throttled", { retryAfterMs: expect.any(Number) })
   })
 
-  it("keeps the session through overlapping verifications and requests", async () => {
+  test("keeps the session through overlapping verifications and requests", async () => {
     const harness = new TransportHarness()
     const { transport, bleId } = harness
     await harness.connect()
@@ -156,7 +156,7 @@ describe("verifyAdminPin", () => {
   })
 })
 
-it("puts no PIN in any packet", async () => {
+test("puts no PIN in any packet", async () => {
   const harness = new TransportHarness()
   const { transport, bleId } = harness
   const newPin = "97531864"
@@ -169,7 +169,7 @@ it("puts no PIN in any packet", async () => {
   }
 })
 
-it("moves nothing when a recorded session is replayed", async () => {
+test("moves nothing when a recorded session is replayed", async () => {
   const harness = new TransportHarness()
   const { transport, gattClient, bleId, lock } = harness
   await harness.connect()

@@ -29,7 +29,7 @@ async function stayInBackground(durationMs: number) {
 }
 
 // Queries skip whatever is hidden from screen readers.
-it("acceptance 11: after 2 min in the background, authentication comes before any screen", async () => {
+test("acceptance 11: after 2 min in the background, authentication comes before any screen", async () => {
   site.addPairedLock({ name: "Side door" })
   await renderApp(phone)
   await answerPrompt("success")
@@ -45,7 +45,7 @@ it("acceptance 11: after 2 min in the background, authentication comes before an
   expect(screen.getByText("Side door")).toBeVisible()
 })
 
-it("hides an open sheet while locked and restores it afterwards", async () => {
+test("hides an open sheet while locked and restores it afterwards", async () => {
   await renderApp(phone)
   await answerPrompt("success")
   await press("Groups", { role: "tab" })
@@ -58,7 +58,7 @@ it("hides an open sheet while locked and restores it afterwards", async () => {
   expect(screen.getByLabelText("Group name")).toBeOnTheScreen()
 })
 
-it("announces nothing about a lock before authentication", async () => {
+test("announces nothing about a lock before authentication", async () => {
   site.addPairedLock({ name: "Roof box" }, { battery: 15 })
   const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear()
   await renderApp(phone)
@@ -66,7 +66,7 @@ it("announces nothing about a lock before authentication", async () => {
   expect(announce).not.toHaveBeenCalled()
 })
 
-it("explains a lock-out and opens after a retry", async () => {
+test("explains a lock-out and opens after a retry", async () => {
   await renderApp(phone)
   await answerPrompt("locked_out")
   expect(screen.getByText("Too many attempts")).toBeVisible()
@@ -76,7 +76,7 @@ it("explains a lock-out and opens after a retry", async () => {
   expect(screen.getByRole("tab", { name: "Locks" })).toBeVisible()
 })
 
-it("opens with a dismissible notice on a phone without authentication", async () => {
+test("opens with a dismissible notice on a phone without authentication", async () => {
   phone.deviceAuthentication.isEnrolled = false
   await renderApp(phone)
   expect(screen.getByText("App lock is off")).toBeVisible()

@@ -34,14 +34,14 @@ async function stayInBackground(durationMs: number) {
 }
 
 describe("at launch", () => {
-  it("stays locked until the prompt succeeds", async () => {
+  test("stays locked until the prompt succeeds", async () => {
     const { appLock } = await launchStores(phone)
     expect(appLock.isLocked).toBe(true)
     await answerPrompt("success")
     expect(appLock.isLocked).toBe(false)
   })
 
-  it.each(["cancelled", "failed", "locked_out"] as const)(
+  test.each(["cancelled", "failed", "locked_out"] as const)(
     "stays locked after %s",
     async (result) => {
       const { appLock } = await launchStores(phone)
@@ -50,14 +50,14 @@ describe("at launch", () => {
     },
   )
 
-  it("connects to locks behind the prompt", async () => {
+  test("connects to locks behind the prompt", async () => {
     const lock = site.addPairedLock()
     const app = await launchStores(phone)
     await app.waitUntilConnected(lock)
     expect(app.appLock.isLocked).toBe(true)
   })
 
-  it("prompts only once the app is active", async () => {
+  test("prompts only once the app is active", async () => {
     phone.appState.setStatus("inactive")
     await launchStores(phone)
     expect(phone.deviceAuthentication.promptCount).toBe(0)
@@ -67,7 +67,7 @@ describe("at launch", () => {
 })
 
 describe("the prompt", () => {
-  it.each(["inactive", "background"] as const)(
+  test.each(["inactive", "background"] as const)(
     "does not loop when it makes the app %s and is then cancelled",
     async (status) => {
       await launchStores(phone)
@@ -79,7 +79,7 @@ describe("the prompt", () => {
     },
   )
 
-  it("is not opened twice by a double tap", async () => {
+  test("is not opened twice by a double tap", async () => {
     const { appLock } = await launchStores(phone)
     await answerPrompt("cancelled")
     void appLock.unlock()
@@ -87,7 +87,7 @@ describe("the prompt", () => {
     expect(phone.deviceAuthentication.promptCount).toBe(2)
   })
 
-  it("succeeds after a passcode screen that backgrounded the app", async () => {
+  test("succeeds after a passcode screen that backgrounded the app", async () => {
     const { appLock } = await launchStores(phone)
     await stayInBackground(8_000)
     await answerPrompt("success")
@@ -95,7 +95,7 @@ describe("the prompt", () => {
     expect(phone.deviceAuthentication.promptCount).toBe(1)
   })
 
-  it("can be retried after backgrounding left it pending forever", async () => {
+  test("can be retried after backgrounding left it pending forever", async () => {
     jest
       .spyOn(phone.deviceAuthentication, "authenticate")
       .mockReturnValueOnce(new Promise(() => undefined))
@@ -106,7 +106,7 @@ describe("the prompt", () => {
     expect(appLock.isLocked).toBe(false)
   })
 
-  it("is reported as stalled while a retry waits behind a pending prompt", async () => {
+  test("is reported as stalled while a retry waits behind a pending prompt", async () => {
     jest
       .spyOn(phone.deviceAuthentication, "authenticate")
       .mockReturnValue(new Promise(() => undefined))
@@ -117,7 +117,7 @@ describe("the prompt", () => {
     expect(appLock.isPromptStalled).toBe(true)
   })
 
-  it("ignores a success from before a background timeout", async () => {
+  test("ignores a success from before a background timeout", async () => {
     const { appLock } = await launchStores(phone)
     phone.appState.setStatus("background")
     await advanceTime(120_000)
@@ -126,7 +126,7 @@ describe("the prompt", () => {
     expect(appLock.isLocked).toBe(true)
   })
 
-  it("replaces a pending settings prompt after a background timeout", async () => {
+  test("replaces a pending settings prompt after a background timeout", async () => {
     const { appLock } = await launchAndAuthenticate()
     void appLock.setEnabled(false)
     await stayInBackground(120_000)
@@ -135,7 +135,7 @@ describe("the prompt", () => {
 })
 
 describe("on return", () => {
-  it.each([
+  test.each([
     [59_000, false],
     [60_000, true],
   ])("after %i ms in the background, isLocked is %s", async (durationMs, isLocked) => {
@@ -144,7 +144,7 @@ describe("on return", () => {
     expect(appLock.isLocked).toBe(isLocked)
   })
 
-  it.each([
+  test.each([
     ["was set back", -3_600_000],
     ["ran on while the monotonic clock slept", 60_000],
   ])("locks if the wall clock %s", async (_, offsetMs) => {
@@ -155,7 +155,7 @@ describe("on return", () => {
     expect(appLock.isLocked).toBe(true)
   })
 
-  it("does not count time under a system overlay", async () => {
+  test("does not count time under a system overlay", async () => {
     const { appLock } = await launchAndAuthenticate()
     phone.appState.setStatus("inactive")
     await advanceTime(120_000)
@@ -163,7 +163,7 @@ describe("on return", () => {
     expect(appLock.isLocked).toBe(false)
   })
 
-  it("opens with the notice if the passcode was removed", async () => {
+  test("opens with the notice if the passcode was removed", async () => {
     const { appLock } = await launchAndAuthenticate()
     phone.deviceAuthentication.isEnrolled = false
     await stayInBackground(120_000)
@@ -172,14 +172,17 @@ describe("on return", () => {
 })
 
 describe("turning it off", () => {
-  it.each(["cancelled", "failed", "locked_out"] as const)("is refused after %s", async (result) => {
-    const { appLock } = await launchAndAuthenticate()
-    void appLock.setEnabled(false)
-    await answerPrompt(result)
-    expect(appLock.isEnabled).toBe(true)
-  })
+  test.each(["cancelled", "failed", "locked_out"] as const)(
+    "is refused after %s",
+    async (result) => {
+      const { appLock } = await launchAndAuthenticate()
+      void appLock.setEnabled(false)
+      await answerPrompt(result)
+      expect(appLock.isEnabled).toBe(true)
+    },
+  )
 
-  it("stops the prompts after authentication", async () => {
+  test("stops the prompts after authentication", async () => {
     const { appLock } = await launchAndAuthenticate()
     void appLock.setEnabled(false)
     await answerPrompt("success")
@@ -193,12 +196,12 @@ describe("on a phone without authentication", () => {
     phone.deviceAuthentication.isEnrolled = false
   })
 
-  it("opens with the notice and the setting off", async () => {
+  test("opens with the notice and the setting off", async () => {
     const { appLock } = await launchStores(phone)
     expect(appLock).toMatchObject({ isLocked: false, isEnabled: false, hasUnavailableNotice: true })
   })
 
-  it("does not repeat a dismissed notice after a restart", async () => {
+  test("does not repeat a dismissed notice after a restart", async () => {
     const app = await launchStores(phone)
     await app.appLock.dismissNotice()
     app.launcher.stop()
@@ -206,7 +209,7 @@ describe("on a phone without authentication", () => {
     expect(appLock.hasUnavailableNotice).toBe(false)
   })
 
-  it("notices a new passcode on return", async () => {
+  test("notices a new passcode on return", async () => {
     const { appLock } = await launchStores(phone)
     phone.deviceAuthentication.isEnrolled = true
     await stayInBackground(20_000)

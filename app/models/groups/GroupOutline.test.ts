@@ -24,17 +24,17 @@ function getRowNames({ rows }: GroupOutline) {
   )
 }
 
-it("lists each group with its locks, and Ungrouped last", async () => {
+test("lists each group with its locks, and Ungrouped last", async () => {
   const { outline } = await createOutline()
   expect(getRowNames(outline)).toEqual(INITIAL_ROWS)
 })
 
-it("counts the locks of subgroups in their parent", async () => {
+test("counts the locks of subgroups in their parent", async () => {
   const { outline } = await createOutline()
   expect(outline.rows[0]).toMatchObject({ lockCount: 2, subgroupCount: 1 })
 })
 
-it.each([
+test.each([
   ["down into an empty group", "Door", 4, "Shop"],
   ["up into an empty group", "Gate", 5, "Shop"],
   ["up to just above a heading", "Gate", 4, "Van 1"],
@@ -47,20 +47,20 @@ it.each([
   expect(groups.getDirectLocks(groupId).map((lock) => lock.record.name)).toContain(name)
 })
 
-it("changes nothing for a drop inside the same group", async () => {
+test("changes nothing for a drop inside the same group", async () => {
   const { outline } = await createOutline()
   expect(await outline.dropLock(2, 3)).toBeNull()
   expect(getRowNames(outline)).toEqual(INITIAL_ROWS)
 })
 
-it("shows a dropped lock in its new group before the write finishes", async () => {
+test("shows a dropped lock in its new group before the write finishes", async () => {
   const { outline } = await createOutline()
   const drop = outline.dropLock(2, 4)
   expect(getRowNames(outline).slice(3, 5)).toEqual(["Shop", "Door"])
   await drop
 })
 
-it("puts a dropped lock back and reports it if the write fails", async () => {
+test("puts a dropped lock back and reports it if the write fails", async () => {
   const { outline, faults } = await createOutline()
   faults.failAll("write")
   await outline.dropLock(2, 4)

@@ -71,7 +71,7 @@ async function tryStep(app: RunningApp, step: Step) {
   }
 }
 
-it("never loses a lock or breaks the tree, through failed writes and restarts", async () => {
+test("never loses a lock or breaks the tree, through failed writes and restarts", async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: 10, maxLength: 40 })
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     const site = new TestSite()
@@ -99,7 +99,7 @@ it("never loses a lock or breaks the tree, through failed writes and restarts", 
   await fc.assert(property, { seed: 20270115, numRuns: 60 })
 })
 
-it("refuses the second of two concurrent moves that together make a cycle", async () => {
+test("refuses the second of two concurrent moves that together make a cycle", async () => {
   const { phone } = new TestSite()
   seedGroups(phone, createGroups({ a: null, b: null }))
   const { groups } = await launchStores(phone)
@@ -107,7 +107,7 @@ it("refuses the second of two concurrent moves that together make a cycle", asyn
   expect(results).toMatchObject([{ status: "fulfilled" }, { reason: { code: "cycle" } }])
 })
 
-it("refuses a group beyond the limit", async () => {
+test("refuses a group beyond the limit", async () => {
   const { phone } = new TestSite()
   const parentIds = Object.fromEntries(range(MAX_GROUP_COUNT).map((index) => [`g${index}`, null]))
   seedGroups(phone, createGroups(parentIds))

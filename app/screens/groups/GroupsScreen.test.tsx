@@ -27,7 +27,7 @@ function getGroupNames() {
   return screen.getAllByText(/^(Vans|North|Transit|Shop)$/).map(({ children }) => children[0])
 }
 
-it("creates the first group from the empty state", async () => {
+test("creates the first group from the empty state", async () => {
   await openGroups()
   await press("Create a group")
   typeText("Group name", " Van 1 ")
@@ -35,7 +35,7 @@ it("creates the first group from the empty state", async () => {
   expect(screen.getByRole("button", { name: "Van 1, No locks" })).toBeVisible()
 })
 
-it.each([
+test.each([
   ["  ", "Enter a name."],
   ["x".repeat(31), "Use 30 characters or fewer."],
 ])("refuses the name %j with the reason", async (name, message) => {
@@ -46,7 +46,7 @@ it.each([
   expect(screen.getByText(message)).toBeOnTheScreen()
 })
 
-it("renames a group", async () => {
+test("renames a group", async () => {
   await openFleet()
   await press(/^Shop,/)
   await press("Rename")
@@ -55,7 +55,7 @@ it("renames a group", async () => {
   expect(screen.getByRole("button", { name: /^Workshop,/ })).toBeVisible()
 })
 
-it("adds a subgroup", async () => {
+test("adds a subgroup", async () => {
   await openFleet()
   await press(/^Shop,/)
   await press("Add subgroup")
@@ -64,21 +64,21 @@ it("adds a subgroup", async () => {
   expect(screen.getByRole("button", { name: "Shop, No locks · 1 subgroup" })).toBeVisible()
 })
 
-it("explains why a third-level group takes no subgroup", async () => {
+test("explains why a third-level group takes no subgroup", async () => {
   await openFleet()
   await press(/^Transit,/)
   expect(screen.getByRole("button", { name: "Add subgroup" })).toBeDisabled()
   expect(screen.getByText(/^This group is 3 levels deep/)).toBeOnTheScreen()
 })
 
-it("moves a group above its sibling", async () => {
+test("moves a group above its sibling", async () => {
   await openFleet()
   await press(/^Shop,/)
   await press("Move up")
   expect(getGroupNames()).toEqual(["Shop", "Vans", "North", "Transit"])
 })
 
-it("nests a group in another", async () => {
+test("nests a group in another", async () => {
   await openFleet()
   await press(/^North,/)
   await press("Move to…")
@@ -86,7 +86,7 @@ it("nests a group in another", async () => {
   expect(screen.getByRole("button", { name: "Shop, 1 lock · 1 subgroup" })).toBeVisible()
 })
 
-it.each([
+test.each([
   ["North", "A group can't go inside itself or one of its subgroups."],
   ["Shop", "Groups can be nested 3 levels deep at most."],
 ])("refuses to move a three-level group into %s with the reason", async (parent, message) => {
@@ -97,7 +97,7 @@ it.each([
   expect(screen.getByText(message)).toBeOnTheScreen()
 })
 
-it("says where a deleted group's contents go, and moves them there", async () => {
+test("says where a deleted group's contents go, and moves them there", async () => {
   await openFleet()
   await press(/^North,/)
   await press("Delete group")
@@ -112,7 +112,7 @@ it("says where a deleted group's contents go, and moves them there", async () =>
   expect(screen.getByLabelText("Ungrouped, 1 lock")).toBeVisible()
 })
 
-it("keeps a group and says so if its deletion cannot be stored", async () => {
+test("keeps a group and says so if its deletion cannot be stored", async () => {
   await openFleet()
   site.phone.keyValueStorage.faults.failAll("write")
   await press(/^Shop,/)
@@ -124,14 +124,14 @@ it("keeps a group and says so if its deletion cannot be stored", async () => {
   expect(getGroupNames()).toContain("Shop")
 })
 
-it("moves a lock without dragging", async () => {
+test("moves a lock without dragging", async () => {
   await openFleet()
   await press("Side door, move to group")
   await press("Shop", { role: "radio" })
   expect(screen.getByRole("button", { name: "Shop, 1 lock" })).toBeVisible()
 })
 
-it("reports unreadable groups instead of showing none", async () => {
+test("reports unreadable groups instead of showing none", async () => {
   site.phone.keyValueStorage.entries.set(GROUPS_KEY, "{")
   await openGroups()
   expect(screen.getByText("Some saved data can't be read")).toBeVisible()

@@ -50,7 +50,7 @@ async function chooseRetention(option: string) {
 }
 
 describe("the app lock switch", () => {
-  it("is off and explained until the phone has a screen lock", async () => {
+  test("is off and explained until the phone has a screen lock", async () => {
     await openSettings()
     expect(screen.getByRole("switch", { checked: false })).toBeDisabled()
     expect(screen.getByText(/^This phone has no screen lock/)).toBeVisible()
@@ -62,7 +62,7 @@ describe("the app lock switch", () => {
     expect(screen.getByRole("switch", { checked: false })).toBeEnabled()
   })
 
-  it("stays on and says why if authentication fails", async () => {
+  test("stays on and says why if authentication fails", async () => {
     seedSettings(site.phone, { appLock: true })
     site.phone.deviceAuthentication.isEnrolled = true
     await openSettings()
@@ -74,7 +74,7 @@ describe("the app lock switch", () => {
 })
 
 describe("the low-battery threshold", () => {
-  it("keeps every step of taps that outrun the writes", async () => {
+  test("keeps every step of taps that outrun the writes", async () => {
     await openSettings()
     for (let tapCount = 0; tapCount < 3; tapCount += 1) {
       fireEvent.press(screen.getByRole("button", { name: "Increase Low battery" }))
@@ -83,7 +83,7 @@ describe("the low-battery threshold", () => {
     expect(readStoredData(SETTINGS_KEY).lowBatteryThreshold).toBe(35)
   })
 
-  it("returns to the stored value and says so after a failed write", async () => {
+  test("returns to the stored value and says so after a failed write", async () => {
     await openSettings()
     site.phone.keyValueStorage.faults.failAll("write")
     await press("Decrease Low battery")
@@ -93,13 +93,13 @@ describe("the low-battery threshold", () => {
 })
 
 describe("the activity retention", () => {
-  it("is raised without a question", async () => {
+  test("is raised without a question", async () => {
     await openSettings()
     await chooseRetention("2,000 events")
     expect(screen.getByText("Newest 2,000 events per lock")).toBeVisible()
   })
 
-  it("counts the events of all locks and offers an export before deleting", async () => {
+  test("counts the events of all locks and offers an export before deleting", async () => {
     const keys = [130, 105, 40].map(addLockWithEvents)
     await openSettings()
     await chooseRetention("100 events")
@@ -110,7 +110,7 @@ describe("the activity retention", () => {
     expect(keys.map((key) => readStoredData(key).length)).toEqual([100, 100, 40])
   })
 
-  it("changes nothing if the deletion is cancelled", async () => {
+  test("changes nothing if the deletion is cancelled", async () => {
     const key = addLockWithEvents(130)
     await openSettings()
     await chooseRetention("100 events")
@@ -119,7 +119,7 @@ describe("the activity retention", () => {
     expect(readStoredData(SETTINGS_KEY).activityRetention).toBe(500)
   })
 
-  it("reports a failed write and finishes on a retry", async () => {
+  test("reports a failed write and finishes on a retry", async () => {
     const key = addLockWithEvents(130)
     await openSettings()
     await chooseRetention("100 events")
@@ -131,7 +131,7 @@ describe("the activity retention", () => {
     expect(readStoredData(key)).toHaveLength(100)
   })
 
-  it("trims the other locks and keeps activity that is unreadable", async () => {
+  test("trims the other locks and keeps activity that is unreadable", async () => {
     const [unreadableKey, key] = [addLockWithEvents(0), addLockWithEvents(130)]
     site.phone.keyValueStorage.entries.set(unreadableKey, "{")
     await openSettings()
@@ -142,7 +142,7 @@ describe("the activity retention", () => {
   })
 })
 
-it("changes the user's label", async () => {
+test("changes the user's label", async () => {
   await openSettings()
   await press(/^Your name/)
   typeText("Name", "Dana")
@@ -150,7 +150,7 @@ it("changes the user's label", async () => {
   expect(screen.getByRole("button", { name: "Your name, Dana" })).toBeVisible()
 })
 
-it("shows a licence's text", async () => {
+test("shows a licence's text", async () => {
   await openSettings()
   await press("Licences")
   await press(/^Inter,/)

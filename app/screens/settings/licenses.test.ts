@@ -2,11 +2,11 @@ import licenses from "assets/licenses/licenses.json"
 
 import { dependencies } from "../../../package.json"
 
-it("lists every runtime dependency (to update it, run `npm run licenses`)", () => {
+test("lists every runtime dependency (to update it, run `npm run licenses`)", () => {
   const expectedNames = ["Inter", "Phosphor Icons", ...Object.keys(dependencies)]
   expect(licenses.works.map(({ name }) => name)).toEqual(expectedNames)
 })
 
-it("adds less than 60 KB to the bundle", () => {
+test("adds less than 60 KB to the bundle", () => {
   expect(JSON.stringify(licenses).length).toBeLessThan(60_000)
 })
