@@ -75,6 +75,15 @@ export function getSharedLockStatus(
   return share.isRevocationRequested ? "revocation_pending" : "active"
 }
 
+/** Ignores the expiry, because the phone's clock may be ahead of the lock's. */
+export function isRevocationUndelivered(
+  share: IssuedShare,
+  sharedLock: SharedLock,
+  lock: Readonly<Lock>,
+): boolean {
+  return getSharedLockStatus(share, sharedLock, lock, -Infinity) === "revocation_pending"
+}
+
 /**
  * A grant does not carry its share's id, so it is matched by expiry and label. Returns undefined
  * unless exactly one of `shares` matches.

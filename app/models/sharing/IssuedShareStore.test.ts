@@ -157,6 +157,18 @@ describe("a revocation", () => {
     })
   })
 
+  test("is delivered although the phone's clock is past the share's expiry", async () => {
+    const lock = site.addPairedLock()
+    const office = await launchStores(site.phone)
+    const { share } = await issueShare(office, [lock], { expiryDays: 1 })
+    site.phone.clock.wallTimeOffsetMs = 2 * millisecondsInDay
+
+    await office.issuedShares.revoke(share)
+    await advanceTime(5_000)
+
+    expect(getState(office, share).status).toBe("revoked")
+  })
+
   test("that a full lock refuses stays pending and is not repeated in that session", async () => {
     const lock = site.addPairedLock()
     const revokeShare = jest.spyOn(site.phone.lockTransport, "revokeShare")

@@ -12,6 +12,7 @@ import {
   combineStatuses,
   findShareOfGrant,
   getSharedLockStatus,
+  isRevocationUndelivered,
   type IssuedShare,
   issuedShareSchema,
   type SharedLock,
@@ -36,6 +37,11 @@ export interface SharedLockState {
 export interface ShareState {
   status: SharedLockStatus
   locks: SharedLockState[]
+}
+
+interface ShareEntry {
+  share: IssuedShare
+  sharedLock: SharedLock
 }
 
 /** The shares that this phone has issued, and the delivery of their revocations. */
@@ -76,14 +82,10 @@ export class IssuedShareStore {
   }
 
   /** The shares whose entry for `lock` has `status`. */
-  findByStatus(
-    lock: LockModel,
-    status: SharedLockStatus,
-  ): { share: IssuedShare; sharedLock: SharedLock }[] {
-    return this.all.flatMap((share) => {
-      const sharedLock = share.locks.find(({ serial }) => serial === lock.record.serial)
-      return sharedLock && this.getStatus(share, sharedLock) === status ? { share, sharedLock } : []
-    })
+  findByStatus(lock: LockModel, status: SharedLockStatus): ShareEntry[] {
+    return this.findEntries(lock).filter(
+      ({ share, sharedLock }) => this.getStatus(share, sharedLock) === status,
+    )
   }
 
   async load(): Promise<void> {
@@ -129,6 +131,13 @@ export class IssuedShareStore {
     }
   }
 
+  private findEntries(lock: LockModel): ShareEntry[] {
+    return this.all.flatMap((share) => {
+      const sharedLock = share.locks.find(({ serial }) => serial === lock.serial)
+      return sharedLock ? { share, sharedLock } : []
+    })
+  }
+
   private computeState(share: IssuedShare): ShareState {
     const locks = share.locks.map((sharedLock) => {
       const { serial } = sharedLock
@@ -143,7 +152,10 @@ export class IssuedShareStore {
   }
 
   private async deliverRevocations(lock: LockModel, bleId: string): Promise<void> {
-    for (const { share, sharedLock } of this.findByStatus(lock, "revocation_pending")) {
+    const entries = this.findEntries(lock).filter(({ share, sharedLock }) =>
+      isRevocationUndelivered(share, sharedLock, lock.record),
+    )
+    for (const { share, sharedLock } of entries) {
       try {
         const logEntry = await this.transport.revokeShare(
           bleId,
