@@ -5,6 +5,7 @@ import { getLockKey, isLockKey } from "core/storage/storageKeys"
 import { FakeCredentialStorage } from "dev/fakes/FakeCredentialStorage"
 import { FakeKeyValueStorage } from "dev/fakes/FakeKeyValueStorage"
 import { seedGroups } from "dev/fixtures/seedPhone"
+import { setStorageLatency } from "test/faults/setStorageLatency"
 import { launchStores } from "test/launchStores"
 import { TestSite } from "test/TestSite"
 import { advanceTime, waitForResult, waitUntil } from "test/time"
@@ -290,4 +291,19 @@ test("adding a lock whose record is unreadable leaves that record unchanged", as
     "connected",
     "{",
   ])
+})
+
+test("a state reported while the new credential is being stored is shown at once", async () => {
+  const lock = site.addPairedLock()
+  const app = await launchStores(site.phone)
+  await app.waitUntilConnected(lock)
+  setStorageLatency(site.phone.credentialStorage, 5_000)
+  const restoration = app.pairing.restoreAccess(app.getModel(lock), lock.pins.user)
+  await advanceTime(2_000)
+
+  lock.setState("unlocked")
+  await advanceTime(100)
+
+  expect(app.getModel(lock).record.state).toBe("unlocked")
+  await waitForResult(restoration)
 })

@@ -5,10 +5,11 @@ import type { SessionStore } from "app/models/connections/SessionStore"
 import type { SettingsStore } from "app/models/settings/SettingsStore"
 import type { AppServices } from "app/services/AppServices"
 import { type LockAccess, MAX_LOCK_NAME_LENGTH } from "core/locks/lock"
-import { createLockRecord, getSessionFields } from "core/locks/lockRecords"
+import { createLockRecord, getSessionFields, getStatusFields } from "core/locks/lockRecords"
 import type { StoredCredential } from "core/storage/CredentialRepository"
 import { LockError } from "core/transport/LockError"
-import type { LockSession } from "core/transport/lockTypes"
+import type { LockSession, LockStatus } from "core/transport/lockTypes"
+import type { Unsubscribe } from "core/utils/Emitter"
 import { parseName } from "core/validation/parseName"
 import { parsePin } from "core/validation/parsePin"
 
@@ -75,19 +76,40 @@ export class PairingStore {
     const transport = this.services.lockTransport
     return this.pool.withReservedSlot(async () => {
       const pairing = await this.writePin(serial, pin)
-      const lock = await store(pairing).catch((error: unknown) => {
-        transport.disconnect(pairing.bleId)
-        throw error
-      })
+      const stopTracking = this.trackStatus(serial, pairing)
+      const lock = await store(pairing)
+        .catch((error: unknown) => {
+          transport.disconnect(pairing.bleId)
+          throw error
+        })
+        .finally(stopTracking)
       if (lock.record.credentialLevel === "admin") {
         this.adminSessions.openSession(lock, pin)
       }
       this.sessions.adopt(lock, pairing.bleId, pairing.session)
-      // A status or a disconnection during the storage writes had no lock to apply to.
+      // A disconnection during the storage writes had no open link to apply to.
       await transport.readStatus(pairing.bleId).catch(() => {
         this.sessions.close(lock)
       })
       return lock
+    })
+  }
+
+  /** Keeps `pairing` and any stored record current until `SessionStore` adopts the session. */
+  private trackStatus(serial: string, pairing: Pairing): Unsubscribe {
+    const applyStatus = (status: LockStatus): void => {
+      pairing.session = { ...pairing.session, status }
+      const storedLock = this.locks.findBySerial(serial)
+      if (storedLock) {
+        const lastSeenAt = this.services.clock.getWallTimeMs()
+        this.locks.report(storedLock, { ...getStatusFields(status), lastSeenAt })
+      }
+    }
+    applyStatus(pairing.session.status)
+    return this.services.lockTransport.subscribeToStatus(({ bleId, status }) => {
+      if (bleId === pairing.bleId) {
+        applyStatus(status)
+      }
     })
   }
 
