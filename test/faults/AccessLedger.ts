@@ -2,6 +2,7 @@ import type { LockTransport } from "core/transport/LockTransport"
 import type { SimulatedLock } from "dev/simulator/SimulatedLock"
 
 const MOTOR_DURATION_MS = 300
+const RADIO_LATENCY_MS = 90
 /** The lock starts a command within this time of its write, or never. */
 export const MAX_START_DELAY_MS = 3_000
 
@@ -34,6 +35,7 @@ export class AccessLedger {
   readonly serialsWithUntrustedClock = new Set<string>()
   /** The shares whose revocation a lock has answered. */
   readonly revokedShareIds = new Set<string>()
+  maxRequestDelayMs = 0
   private readonly requests: Request[] = []
 
   findAccess(serial: string, predicate: (access: Access) => boolean): Access[] {
@@ -95,7 +97,9 @@ export class AccessLedger {
     if (startedAt > (endedAt ?? Infinity)) {
       this.violations.push(`${description} used revoked access`)
     }
-    if (startedAt > (expiresAt ?? Infinity) && !this.serialsWithUntrustedClock.has(serial)) {
+    // A lock's clock lags by as long as the request that set it took to arrive.
+    const lockTimeMs = startedAt - RADIO_LATENCY_MS - this.maxRequestDelayMs
+    if (lockTimeMs > (expiresAt ?? Infinity) && !this.serialsWithUntrustedClock.has(serial)) {
       this.violations.push(`${description} used an expired share`)
     }
   }

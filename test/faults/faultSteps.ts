@@ -16,7 +16,9 @@ export const FAULT_STEPS: Record<string, (context: StepContext) => void> = {
     model.site.radio.dropAfterPackets(lock.serial, direction, Math.floor(value / 2) % 6)
   },
   delayRequests({ model, lock, value }) {
-    model.site.radio.setRequestDelay(lock.serial, pickOption(DELAYS_MS, value))
+    const delayMs = pickOption(DELAYS_MS, value)
+    model.site.radio.setRequestDelay(lock.serial, delayMs)
+    model.ledger.maxRequestDelayMs = Math.max(model.ledger.maxRequestDelayMs, delayMs)
   },
   delayResponses({ model, lock, value }) {
     model.site.radio.setResponseDelay(lock.serial, pickOption(DELAYS_MS, value))
