@@ -57,9 +57,11 @@ test("a lock can be dragged at the end of 200 locks in 40 groups", async ({ page
   await preview.open("large")
   await openTab(preview, "Groups")
   const hint = preview.app.getByText(/^Hold a lock to drag it/)
+  const lastHeading = preview.app.getByText("Ungrouped", { exact: true }).filter({ visible: true })
+  // Waits for the last row, because a drag to a target at the viewport's edge scrolls the list.
   await expect(async () => {
     await hint.scrollIntoViewIfNeeded()
-    await expect(getGroupHeading(preview, "Van 40")).toBeInViewport({ timeout: 200 })
+    await expect(lastHeading).toBeInViewport({ timeout: 200 })
   }).toPass({ intervals: [100] })
   await expect(page.getByTestId("drag-handle:Side door 20")).not.toBeAttached()
 
