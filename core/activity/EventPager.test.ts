@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import orderBy from "lodash/orderBy"
 
-import { createEvent } from "test/activityFixtures"
+import { createEvent } from "test/builders/activity"
 
 import { EventPager } from "./EventPager"
 

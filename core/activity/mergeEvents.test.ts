@@ -1,6 +1,6 @@
 import fc from "fast-check"
 
-import { createEvent } from "test/activityFixtures"
+import { createEvent } from "test/builders/activity"
 
 import { convertLogEntry, convertLogPage, mergeEvents } from "./mergeEvents"
 

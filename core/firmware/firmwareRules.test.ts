@@ -1,4 +1,4 @@
-import { createFirmwareFiles } from "test/firmwareFiles"
+import { createFirmwareFiles } from "test/builders/firmwareFiles"
 
 import { findUpdate, hasUpdateBattery, readImage } from "./firmwareRules"
 

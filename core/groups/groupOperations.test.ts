@@ -2,7 +2,7 @@ import fc from "fast-check"
 import times from "lodash/times"
 import uniqBy from "lodash/uniqBy"
 
-import { createGroups, formatOutline } from "test/groupTrees"
+import { createGroups, formatOutline } from "test/builders/groups"
 
 import { MAX_GROUP_COUNT, MAX_GROUP_DEPTH } from "./group"
 import { GroupError } from "./GroupError"

@@ -1,4 +1,4 @@
-import { createGroups, formatOutline } from "test/groupTrees"
+import { createGroups, formatOutline } from "test/builders/groups"
 
 import { getDescendantIds, getGroupDepth, getGroupPath, getMaxParentDepth } from "./groupTree"
 

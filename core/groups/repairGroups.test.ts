@@ -1,6 +1,6 @@
 import fc from "fast-check"
 
-import { createGroups, formatOutline } from "test/groupTrees"
+import { createGroups, formatOutline } from "test/builders/groups"
 
 import { MAX_GROUP_DEPTH } from "./group"
 import { listGroupsDepthFirst } from "./groupTree"

@@ -1,4 +1,4 @@
-import { createSharePayloads } from "test/createSharePayloads"
+import { createSharePayloads } from "test/builders/sharePayloads"
 
 import { canFitInQrCode } from "./shareQrCode"
 import { encodeShareUrl } from "./shareUrl"

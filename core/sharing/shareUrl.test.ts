@@ -1,6 +1,6 @@
 import fc from "fast-check"
 
-import { createSharePayloads } from "test/createSharePayloads"
+import { createSharePayloads } from "test/builders/sharePayloads"
 
 import { encryptShare } from "./shareCipher"
 import { ShareError } from "./ShareError"

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native"
 
-import { enterAdminPin, openAdminPrompt, openAdminSettings } from "test/adminScreens"
-import { createFirmwareFiles } from "test/firmwareFiles"
+import { createFirmwareFiles } from "test/builders/firmwareFiles"
 import { advanceAppTime, press } from "test/renderApp"
+import { enterAdminPin, openAdminPrompt, openAdminSettings } from "test/steps/adminScreens"
 import { TestSite } from "test/TestSite"
 
 let site: TestSite

@@ -2,7 +2,7 @@ import sumBy from "lodash/sumBy"
 import uniq from "lodash/uniq"
 
 import { Emitter } from "core/utils/Emitter"
-import { launchCommandCycles } from "test/commandCycles"
+import { launchCommandCycles } from "test/steps/commandCycles"
 
 /** The cycles take about 10 s of CPU time, and far longer on a busy machine. */
 const CYCLES_TIMEOUT_MS = 600_000

@@ -3,7 +3,7 @@ import { render, screen } from "@testing-library/react-native"
 
 import { Text } from "app/components/base/Text"
 import { AppContext } from "app/models/AppContext"
-import { launchAsAdmin } from "test/adminSetup"
+import { launchAsAdmin } from "test/steps/adminSession"
 
 import { AdminGate } from "./AdminGate"
 

@@ -10,7 +10,7 @@ import {
   corruptActivity,
   createEvent,
   createLogEntries,
-} from "test/activityFixtures"
+} from "test/builders/activity"
 import { launchStores } from "test/launchStores"
 import { TestSite } from "test/TestSite"
 import { waitForResult } from "test/time"

@@ -2,7 +2,7 @@ import { millisecondsInDay, millisecondsInHour } from "date-fns/constants"
 import fc from "fast-check"
 import orderBy from "lodash/orderBy"
 
-import { addLockWithActivity, corruptActivity, createLogEntries } from "test/activityFixtures"
+import { addLockWithActivity, corruptActivity, createLogEntries } from "test/builders/activity"
 import { launchStores } from "test/launchStores"
 import { TestSite } from "test/TestSite"
 import { advanceTime, waitForResult } from "test/time"

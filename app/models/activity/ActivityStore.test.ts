@@ -2,7 +2,7 @@ import fc from "fast-check"
 
 import { getActivityKey, getLockKey } from "core/storage/storageKeys"
 import { seedLock, seedSettings } from "dev/fixtures/seedPhone"
-import { corruptActivity, createLogEntries } from "test/activityFixtures"
+import { corruptActivity, createLogEntries } from "test/builders/activity"
 import { launchStores } from "test/launchStores"
 import { TestSite } from "test/TestSite"
 import { advanceTime, waitForResult, waitUntil } from "test/time"

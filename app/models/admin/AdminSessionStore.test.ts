@@ -1,4 +1,4 @@
-import { launchAsAdmin } from "test/adminSetup"
+import { launchAsAdmin } from "test/steps/adminSession"
 import { advanceTime, waitForResult } from "test/time"
 
 const IDLE_TIMEOUT_MS = 5 * 60_000

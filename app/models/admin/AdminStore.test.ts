@@ -1,6 +1,6 @@
 import { seedLock } from "dev/fixtures/seedPhone"
-import { countPackets, launchAsAdmin } from "test/adminSetup"
 import { launchStores } from "test/launchStores"
+import { countPackets, launchAsAdmin } from "test/steps/adminSession"
 import { TestSite } from "test/TestSite"
 import { advanceTime, waitForResult, waitUntil } from "test/time"
 

@@ -1,6 +1,6 @@
 import { seedLock } from "dev/fixtures/seedPhone"
-import { launchAsAdmin } from "test/adminSetup"
 import { launchStores } from "test/launchStores"
+import { launchAsAdmin } from "test/steps/adminSession"
 import { waitForResult, waitUntil } from "test/time"
 
 import { GrantListStore } from "./GrantListStore"

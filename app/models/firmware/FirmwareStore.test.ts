@@ -1,8 +1,8 @@
 import { autorun } from "mobx"
 
 import { FakeFirmwareFiles } from "dev/fakes/FakeFirmwareFiles"
-import { countPackets, launchAsAdmin } from "test/adminSetup"
-import { createFirmwareFiles } from "test/firmwareFiles"
+import { createFirmwareFiles } from "test/builders/firmwareFiles"
+import { countPackets, launchAsAdmin } from "test/steps/adminSession"
 import { advanceTime, waitForResult, waitUntil } from "test/time"
 
 const DEFAULT_FILES = createFirmwareFiles()

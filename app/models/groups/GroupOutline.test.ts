@@ -1,5 +1,5 @@
 import { seedGroups } from "dev/fixtures/seedPhone"
-import { createGroups } from "test/groupTrees"
+import { createGroups } from "test/builders/groups"
 import { launchStores } from "test/launchStores"
 import { TestSite } from "test/TestSite"
 

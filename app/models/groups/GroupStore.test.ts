@@ -6,7 +6,7 @@ import { GroupError } from "core/groups/GroupError"
 import { listGroupsDepthFirst } from "core/groups/groupTree"
 import { StorageError } from "core/storage/StorageError"
 import { seedGroups } from "dev/fixtures/seedPhone"
-import { createGroups } from "test/groupTrees"
+import { createGroups } from "test/builders/groups"
 import { launchStores, type RunningApp } from "test/launchStores"
 import { TestSite } from "test/TestSite"
 

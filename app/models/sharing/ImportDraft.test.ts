@@ -6,7 +6,7 @@ import { MAX_LOCK_COUNT } from "core/locks/lock"
 import { createLockRecord } from "core/locks/lockRecords"
 import { seedGroups } from "dev/fixtures/seedPhone"
 import { launchStores } from "test/launchStores"
-import { createImportDraft, importShare, issueShare } from "test/shares"
+import { createImportDraft, importShare, issueShare } from "test/steps/sharing"
 import { TestSite } from "test/TestSite"
 import { waitForResult, waitUntil } from "test/time"
 

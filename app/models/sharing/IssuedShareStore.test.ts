@@ -4,7 +4,7 @@ import { GrantListStore } from "app/models/admin/GrantListStore"
 import { decodeShareText } from "core/sharing/shareUrl"
 import { LockError } from "core/transport/LockError"
 import { launchStores } from "test/launchStores"
-import { importShare, issueShare } from "test/shares"
+import { importShare, issueShare } from "test/steps/sharing"
 import { TestSite } from "test/TestSite"
 import { advanceTime, waitForResult, waitUntil } from "test/time"
 

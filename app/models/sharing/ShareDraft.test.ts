@@ -1,7 +1,7 @@
 import { buildMailtoUrl } from "core/sharing/mailtoUrl"
 import { decodeShareText } from "core/sharing/shareUrl"
 import { launchStores } from "test/launchStores"
-import { importShare } from "test/shares"
+import { importShare } from "test/steps/sharing"
 import { TestSite } from "test/TestSite"
 
 import { ShareDraft } from "./ShareDraft"

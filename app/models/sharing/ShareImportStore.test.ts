@@ -1,9 +1,9 @@
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants"
 
 import { decodeShareText, encodeShareUrl } from "core/sharing/shareUrl"
-import { createSharePayloads } from "test/createSharePayloads"
+import { createSharePayloads } from "test/builders/sharePayloads"
 import { launchStores } from "test/launchStores"
-import { importShare, issueShare } from "test/shares"
+import { importShare, issueShare } from "test/steps/sharing"
 import { TestSite } from "test/TestSite"
 import { advanceTime, waitForResult } from "test/time"
 

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native"
 import { millisecondsInDay } from "date-fns/constants"
 
 import { seedGroups, seedSettings } from "dev/fixtures/seedPhone"
-import { addLockWithActivity, corruptActivity, createLogEntries } from "test/activityFixtures"
+import { addLockWithActivity, corruptActivity, createLogEntries } from "test/builders/activity"
 import { advanceAppTime, press, renderApp, typeText } from "test/renderApp"
 import { TestSite } from "test/TestSite"
 

@@ -1,4 +1,4 @@
-import { createEvent } from "test/activityFixtures"
+import { createEvent } from "test/builders/activity"
 
 import { describeEvent } from "./describeEvent"
 

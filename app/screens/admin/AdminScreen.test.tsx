@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native"
 
-import { enterAdminPin, openAdminPrompt, openAdminSettings } from "test/adminScreens"
 import { advanceAppTime, press, typeText } from "test/renderApp"
+import { enterAdminPin, openAdminPrompt, openAdminSettings } from "test/steps/adminScreens"
 import { TestSite } from "test/TestSite"
 
 const IDLE_TIMEOUT_MS = 5 * 60_000

@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native"
 
-import { enterAdminPin, openAdminSettings } from "test/adminScreens"
-import { createFirmwareFiles } from "test/firmwareFiles"
+import { createFirmwareFiles } from "test/builders/firmwareFiles"
 import { advanceAppTime, press } from "test/renderApp"
+import { enterAdminPin, openAdminSettings } from "test/steps/adminScreens"
 import { TestSite } from "test/TestSite"
 
 const UPDATE_DURATION_MS = 10_000

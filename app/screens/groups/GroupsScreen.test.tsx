@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native"
 
 import { GROUPS_KEY } from "core/storage/storageKeys"
 import { seedGroups } from "dev/fixtures/seedPhone"
-import { createGroups } from "test/groupTrees"
+import { createGroups } from "test/builders/groups"
 import { press, renderApp, typeText } from "test/renderApp"
 import { TestSite } from "test/TestSite"
 

@@ -4,7 +4,7 @@ import { decodeShareText } from "core/sharing/shareUrl"
 import { seedGroups, seedLock, seedSettings } from "dev/fixtures/seedPhone"
 import { launchStores } from "test/launchStores"
 import { advanceAppTime, press, renderApp, typeText } from "test/renderApp"
-import { issueShare } from "test/shares"
+import { issueShare } from "test/steps/sharing"
 import { TestSite } from "test/TestSite"
 
 let site: TestSite

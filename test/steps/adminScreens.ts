@@ -1,7 +1,6 @@
 import type { SimulatedLock } from "dev/simulator/SimulatedLock"
-
-import { press, renderApp, typeText } from "./renderApp"
-import type { TestPhone } from "./TestSite"
+import { press, renderApp, typeText } from "test/renderApp"
+import type { TestPhone } from "test/TestSite"
 
 /** Renders the app and opens the admin PIN prompt of the lock named "Lock 1". */
 export async function openAdminPrompt(phone: TestPhone): Promise<void> {

@@ -2,10 +2,9 @@ import type { LockModel } from "app/models/locks/LockModel"
 import { FakeFirmwareFiles } from "dev/fakes/FakeFirmwareFiles"
 import type { PacketDirection } from "dev/simulator/radio/radioTypes"
 import type { SimulatedLock, SimulatedLockOptions } from "dev/simulator/SimulatedLock"
-
-import { launchStores, type RunningApp } from "./launchStores"
-import { TestSite } from "./TestSite"
-import { waitForResult } from "./time"
+import { launchStores, type RunningApp } from "test/launchStores"
+import { TestSite } from "test/TestSite"
+import { waitForResult } from "test/time"
 
 export interface AdminSetup {
   site: TestSite

@@ -4,10 +4,9 @@ import times from "lodash/times"
 
 import { ACTIVITY_RETENTION_RANGE } from "core/settings/settings"
 import { seedSettings } from "dev/fixtures/seedPhone"
-
-import { launchStores, type RunningApp } from "./launchStores"
-import { TestSite } from "./TestSite"
-import { advanceTime, waitForResult } from "./time"
+import { launchStores, type RunningApp } from "test/launchStores"
+import { TestSite } from "test/TestSite"
+import { advanceTime, waitForResult } from "test/time"
 
 const CYCLE_DURATION_MS = 2_000
 const FULL_LOG_ENTRY_COUNT = 1_000

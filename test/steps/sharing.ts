@@ -1,8 +1,7 @@
 import { ImportDraft } from "app/models/sharing/ImportDraft"
 import type { CreatedShare, ShareInput } from "app/models/sharing/ShareIssuer"
 import type { SimulatedLock } from "dev/simulator/SimulatedLock"
-
-import type { RunningApp } from "./launchStores"
+import type { RunningApp } from "test/launchStores"
 
 /** Issues a share that names no recipient or group and lasts one day, unless `input` differs. */
 export function issueShare(

@@ -3,8 +3,7 @@ import type { Lock } from "core/locks/lock"
 import { getActivityKey } from "core/storage/storageKeys"
 import { seedLock } from "dev/fixtures/seedPhone"
 import type { SimulatedLock } from "dev/simulator/SimulatedLock"
-
-import type { TestSite } from "./TestSite"
+import type { TestSite } from "test/TestSite"
 
 type LogEntries = Parameters<SimulatedLock["appendLogEntries"]>[0]
 
