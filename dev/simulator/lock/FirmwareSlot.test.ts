@@ -40,6 +40,16 @@ test.each([
   expect(client.sendRequest(type, fields)?.error).toBe("invalid_request")
 })
 
+test.each([
+  ["fits in 16 packets is accepted", 2_800, undefined],
+  ["needs 17 packets is refused", 2_900, "invalid_request"],
+])("a write that %s", (_description, byteCount, expectedError) => {
+  const client = openAdminSession(createLock())
+  startUpdate(client, byteCount)
+  const data = new Uint8Array(byteCount)
+  expect(client.sendRequest("write_firmware", { offset: 0, data })?.error).toBe(expectedError)
+})
+
 test("a rejected image is logged and leaves the firmware running", () => {
   const lock = createLock({ firmwareVersion: "1.2.0" })
   const client = openAdminSession(lock)

@@ -77,6 +77,23 @@ test("an unknown request type is refused and keeps the connection", () => {
   expect(client.isConnected).toBe(true)
 })
 
+test.each([1, 3])("a second request with id %i is refused", (id) => {
+  const client = openSession(createLock())
+  client.sendMessage({ id, type: "get_status" })
+  expect(client.messages.at(-1)).toEqual({ id, error: "invalid_request" })
+})
+
+test("a second credential handshake ends the connection", () => {
+  const lock = createLock()
+  const client = new RawClient(lock)
+  const { credentialId } = createCredential(lock)
+  const handshake = { type: "start_credential_handshake", credentialId, nonce: new Uint8Array(16) }
+  client.sendMessage(handshake)
+  expect(client.isConnected).toBe(true)
+  client.sendMessage(handshake)
+  expect(client.isConnected).toBe(false)
+})
+
 test("a frame of arbitrary bytes ends only its own connection", () => {
   const lock = createLock()
   const otherClient = openSession(lock)

@@ -1,7 +1,8 @@
 import { hexToBytes } from "@noble/hashes/utils.js"
 
 import { unsignedSchema } from "core/protocol/fields"
-import { parseMessage, type RawMessage } from "core/protocol/messageCodec"
+import { getMaxBulkMessageByteCount } from "core/protocol/frames"
+import { encodeMessage, parseMessage, type RawMessage } from "core/protocol/messageCodec"
 import { type Request, type RequestOf, requestSchema } from "core/protocol/requests"
 import type { StatusMessage } from "core/protocol/responses"
 import type { AccessLevel } from "core/transport/lockTypes"
@@ -15,10 +16,16 @@ import { takePage } from "./paging"
 import type { Reply } from "./Reply"
 import { RequestError } from "./RequestError"
 
+interface PendingCommand {
+  id: number
+  cancel?: () => void
+}
+
 /** The encrypted part of a connection: request dispatch, access checks and status events. */
 export class Session {
   private isOpen = false
-  private pendingCommand: { id: number; cancel?: () => void } | null = null
+  private lastRequestId = 0
+  private pendingCommand: PendingCommand | null = null
   private credentialRequests: CredentialRequests | null = null
 
   /** After a PIN handshake, `pinLevel` is set, and `caller` is null until `create_credential`. */
@@ -36,10 +43,10 @@ export class Session {
     try {
       const accessError = this.findAccessError()
       if (accessError) throw accessError
+      if (id !== this.lastRequestId + 1) throw new RequestError("invalid_request")
+      this.lastRequestId = id
       if (this.pendingCommand) throw new RequestError("busy")
-      const { data: request } = requestSchema.safeParse(message)
-      if (!request) throw new RequestError("invalid_request")
-      const reply = this.runRequest(id, request)
+      const reply = this.runRequest(id, parseRequest(message, this.connection.mtu))
       if (reply) this.respond(id, reply)
     } catch (error) {
       if (!(error instanceof RequestError)) throw error
@@ -121,7 +128,8 @@ export class Session {
   }
 
   private startCommand(id: number, caller: Caller, request: RequestOf<"set_lock_state">): void {
-    const command: { id: number; cancel?: () => void } = { id }
+    // `runCommand` can respond before it returns, so `pendingCommand` is set first.
+    const command: PendingCommand = { id }
     this.pendingCommand = command
     command.cancel = this.device.bolt.runCommand({
       state: request.state,
@@ -169,4 +177,16 @@ export class Session {
   private findAccessError(): RequestError | null {
     return this.caller && findAccessError(this.device, this.caller)
   }
+}
+
+function parseRequest(message: RawMessage, mtu: number): Request {
+  const { data: request } = requestSchema.safeParse(message)
+  if (!request) throw new RequestError("invalid_request")
+  if (
+    request.type === "write_firmware" &&
+    encodeMessage(message).length > getMaxBulkMessageByteCount(mtu)
+  ) {
+    throw new RequestError("invalid_request")
+  }
+  return request
 }
