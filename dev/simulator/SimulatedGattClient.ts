@@ -78,11 +78,12 @@ export class SimulatedGattClient implements GattClient {
     onAdvertisement: (advertisement: GattAdvertisement) => void,
     onError: (error: Error) => void,
   ): Unsubscribe {
-    const refusalReason = this.admitScan()
+    const refusalReason = this.findScanRefusalReason()
     if (refusalReason !== null) {
       const timer = setTimeout(() => onError(new Error(`Scan failed: ${refusalReason}`)), 0)
       return () => clearTimeout(timer)
     }
+    this.scanStartTimesMs.push(this.context.clock.getMonotonicTimeMs())
     const stop = this.advertiser.subscribe(({ lock: { serial }, rssi }) =>
       onAdvertisement({ bleId: this.getBleId(serial), localName: `DLC-${serial}`, rssi }),
     )
@@ -133,15 +134,13 @@ export class SimulatedGattClient implements GattClient {
     return link
   }
 
-  /** Counts a scan start, or returns the reason why it is refused. */
-  private admitScan(): string | null {
+  private findScanRefusalReason(): string | null {
     if (this.state !== "on") return `Bluetooth state is ${this.state}`
     const nowMs = this.context.clock.getMonotonicTimeMs()
     this.scanStartTimesMs = this.scanStartTimesMs.filter((atMs) => nowMs - atMs < SCAN_WINDOW_MS)
     if (this.scanStartTimesMs.length >= MAX_SCAN_STARTS_PER_WINDOW) {
       return `more than ${MAX_SCAN_STARTS_PER_WINDOW} starts in ${SCAN_WINDOW_MS} ms`
     }
-    this.scanStartTimesMs.push(nowMs)
     return null
   }
 

@@ -6,13 +6,12 @@ import { encodeCredential } from "core/transport/credentialCodec"
 import type { AccessLevel, LockSettings, LockStatus, LogEntry } from "core/transport/lockTypes"
 import type { Clock } from "core/utils/Clock"
 import type { Unsubscribe } from "core/utils/Emitter"
-import { FIRMWARE_PUBLIC_KEY } from "dev/fixtures/firmwareKey"
 import { admitCaller } from "dev/simulator/lock/callers"
 import type { LockClockSnapshot } from "dev/simulator/lock/LockClock"
 import { LockConnection } from "dev/simulator/lock/LockConnection"
 import { LockDevice } from "dev/simulator/lock/LockDevice"
 import type { AttemptCounter, LockMemory, ShareRecord } from "dev/simulator/lock/LockMemory"
-import { LOCK_MODELS, type LockModel } from "dev/simulator/lock/lockModels"
+import { LOCK_MODELS, type LockModelName } from "dev/simulator/lock/lockModels"
 import type {
   Peripheral,
   PeripheralLink,
@@ -21,12 +20,11 @@ import type {
 
 export interface SimulatedLockOptions {
   serial: string
-  model: LockModel
+  model: LockModelName
   userPin: string
   adminPin: string
   battery?: number
   firmwareVersion?: string
-  firmwarePublicKey?: Uint8Array
 }
 
 /** JSON-serializable. */
@@ -42,14 +40,14 @@ type PastLogEntry = Pick<LogEntry, "at" | "action"> & Partial<Omit<LogEntry, "se
 /** A lock that enforces the protocol itself, with controls for tests and the preview. */
 export class SimulatedLock implements Peripheral {
   readonly serial: string
-  readonly model: LockModel
+  readonly model: LockModelName
   private readonly device: LockDevice
 
   constructor(options: SimulatedLockOptions, clock: Clock) {
-    const { serial, model, firmwarePublicKey = FIRMWARE_PUBLIC_KEY } = options
+    const { serial, model } = options
     this.serial = serial
     this.model = model
-    this.device = new LockDevice({ serial, model, firmwarePublicKey }, createMemory(options), clock)
+    this.device = new LockDevice({ serial, model }, createMemory(options), clock)
   }
 
   get state(): LockStatus["state"] {

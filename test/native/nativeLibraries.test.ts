@@ -40,6 +40,7 @@ test("the manifest declares or removes every permission that a library merges", 
     .filter((manifestPath) => existsSync(manifestPath))
     .flatMap((manifestPath) => readText(manifestPath).match(/android\.permission\.\w+/g) ?? [])
 
+  expect(libraryPermissions).not.toEqual([])
   expect(appPermissions).toEqual(expect.arrayContaining(libraryPermissions))
 })
 
@@ -62,6 +63,7 @@ test(
     )
     rmSync(outputDirectory, { recursive: true })
 
+    expect(expectedNames).not.toEqual([])
     expect(generatedNames).toEqual(expect.arrayContaining(expectedNames))
   },
   CODEGEN_TIMEOUT_MS,

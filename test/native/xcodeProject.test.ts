@@ -14,7 +14,7 @@ function getPhasePaths(phaseType: string): string[] {
   })
 }
 
-test("compiles exactly the Swift files on disk", () => {
+test("the target compiles exactly the Swift files on disk", () => {
   const expectedPaths = readdirSync(resolvePath(IOS_SOURCE_DIRECTORY))
     .filter((fileName) => fileName.endsWith(".swift"))
     .map((fileName) => resolvePath(IOS_SOURCE_DIRECTORY, fileName))
@@ -27,13 +27,13 @@ test("every resource exists", () => {
 })
 
 test.each(["assets/fonts", "assets/firmware", "assets/licenses"])(
-  "packages %s as a directory",
+  "the target packages %s as a directory",
   (directory) => {
     expect(getPhasePaths("PBXResourcesBuildPhase")).toContain(resolvePath(directory))
   },
 )
 
-test("packages the launch storyboard that Info.plist names", () => {
+test("the target packages the launch storyboard that Info.plist names", () => {
   const fileNames = getPhasePaths("PBXResourcesBuildPhase").map((file) => path.basename(file))
 
   expect(fileNames).toContain(`${readInfoPlist().UILaunchStoryboardName}.storyboard`)

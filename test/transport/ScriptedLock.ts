@@ -23,7 +23,7 @@ export const OPEN_SESSION_RESPONSE = {
   result: { status: SCRIPTED_STATUS, firmwareVersion: "1.0.0", features: { firmwareUpdate: true } },
 }
 
-/** Completes a credential handshake, then sends whatever a test says, valid or not. */
+/** Completes a credential handshake, then sends the messages in `replies`, valid or not. */
 export class ScriptedLock implements Peripheral {
   readonly serial = "00000001"
   readonly isRunning = true

@@ -73,7 +73,7 @@ export class Bolt {
     return cancelCommand
   }
 
-  /** Starts the delay again if the state and the settings call for one, and otherwise cancels it. */
+  /** Starts the delay again if the lock is unlocked and `delayEnabled`, and otherwise cancels it. */
   restartDelay(): void {
     this.cancelDelay()
     const { state, settings } = this.memory

@@ -71,7 +71,7 @@ export class CredentialRequests {
       throw new ProtocolError("confirm_admin_handshake has a wrong tag")
     }
     this.hasAdminRights = true
-    device.throttle.acceptProof("admin")
+    device.throttle.clearCounters("admin")
     device.clock.setTime(phoneTimeMs)
     return { result: {}, afterResponse: () => connection.replaceKeys(exchange.keys) }
   }

@@ -69,7 +69,7 @@ describe("log", () => {
 })
 
 describe("clock", () => {
-  test("after a power loss it resumes from the last hourly write, and a share does not set it", () => {
+  test("after a power loss it resumes from the last hourly write", () => {
     const lock = createLock()
     const startTimeMs = Date.now()
     const share = createShare(createCredential(lock))
@@ -77,10 +77,15 @@ describe("clock", () => {
     lock.losePower()
     jest.advanceTimersByTime(HOUR_MS)
     lock.restorePower()
-    expect(readLockClock(lock, openSession(lock, share))).toEqual({
-      timeMs: startTimeMs + 2 * HOUR_MS,
-      isTimeApproximate: true,
-    })
+    expect(readLockClock(lock, openSession(lock, share)).timeMs).toBe(startTimeMs + 2 * HOUR_MS)
+  })
+
+  test("a share does not set it", () => {
+    const lock = createLock()
+    const share = createShare(createCredential(lock))
+    lock.losePower()
+    lock.restorePower()
+    expect(readLockClock(lock, openSession(lock, share)).isTimeApproximate).toBe(true)
   })
 
   test("a user-level credential sets it while it is unset", () => {

@@ -11,15 +11,14 @@ import { FirmwareSlot } from "./FirmwareSlot"
 import { LockClock } from "./LockClock"
 import type { LockConnection } from "./LockConnection"
 import type { AttemptCounter, LockMemory } from "./LockMemory"
-import type { LockModel } from "./lockModels"
+import type { LockModelName } from "./lockModels"
 import { PinThrottle } from "./PinThrottle"
 
 const RESTART_DURATION_MS = 3_000
 
 interface LockIdentity {
   serial: string
-  model: LockModel
-  firmwarePublicKey: Uint8Array
+  model: LockModelName
 }
 
 /** The parts of a lock that its connections share, and its power state. */
@@ -34,7 +33,7 @@ export class LockDevice {
   readonly changes = new Emitter<void>()
   powerState: "running" | "restarting" | "unpowered" = "running"
   private publishedStatus: LockStatus
-  private interruptedBlocks: AttemptCounter[] = []
+  private countersBlockedAtHalt: AttemptCounter[] = []
   private restartTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(
@@ -59,7 +58,7 @@ export class LockDevice {
   getBlockedCounters(): AttemptCounter[] {
     return this.powerState === "running"
       ? this.throttle.getBlockedCounters()
-      : this.interruptedBlocks
+      : this.countersBlockedAtHalt
   }
 
   /** Ends the sessions that lost access, and sends the others the status if it has changed. */
@@ -78,7 +77,7 @@ export class LockDevice {
   restart(): void {
     this.halt("restarting")
     this.connections.forEach((connection) => connection.close())
-    this.restartTimer = setTimeout(() => this.boot(this.interruptedBlocks), RESTART_DURATION_MS)
+    this.restartTimer = setTimeout(() => this.boot(this.countersBlockedAtHalt), RESTART_DURATION_MS)
   }
 
   losePower(): void {
@@ -91,7 +90,7 @@ export class LockDevice {
   restorePower(): void {
     if (this.powerState !== "unpowered") return
     this.clock.restorePower()
-    this.boot(this.interruptedBlocks)
+    this.boot(this.countersBlockedAtHalt)
   }
 
   /** Starts the delay, and the blocks of `blockedCounters`, from their beginning. */
@@ -104,7 +103,7 @@ export class LockDevice {
 
   private halt(powerState: "restarting" | "unpowered"): void {
     clearTimeout(this.restartTimer)
-    this.interruptedBlocks = this.getBlockedCounters()
+    this.countersBlockedAtHalt = this.getBlockedCounters()
     this.powerState = powerState
     this.bolt.stop()
   }

@@ -1,9 +1,9 @@
 import pull from "lodash/pull"
 
-const RUN_DURATION_MS = 300
+export const MOTOR_RUN_DURATION_MS = 300
 
 export interface MotorJob {
-  /** Called when the job's turn comes. Returning false skips the job. */
+  /** Called when the job reaches the head of the queue. Returning false skips the job. */
   onStart(): boolean
   onFinish(): void
 }
@@ -37,7 +37,7 @@ export class Motor {
       if (!job) return
       if (job.onStart()) {
         this.runCount += 1
-        this.runTimer = setTimeout(() => this.finishJob(job), RUN_DURATION_MS)
+        this.runTimer = setTimeout(() => this.finishJob(job), MOTOR_RUN_DURATION_MS)
       }
     }
   }

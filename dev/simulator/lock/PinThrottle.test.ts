@@ -80,3 +80,12 @@ test("admin handshakes count down to a block", () => {
     { error: "throttled", retryAfterMs: 60_000 },
   ])
 })
+
+test("the block of admin handshakes stays at 60 s from the twelfth attempt", () => {
+  const client = openSession(createLock())
+  const responses = range(12).map(() => {
+    jest.advanceTimersByTime(60_000)
+    return client.runAdminHandshake(WRONG_PIN)
+  })
+  expect(responses.at(-1)).toMatchObject({ result: { retryAfterMs: 60_000 } })
+})

@@ -35,7 +35,8 @@ export class PinThrottle {
       : { remainingAttemptCount: ATTEMPTS_PER_BLOCK - countSinceBlock }
   }
 
-  acceptProof(level: AccessLevel): void {
+  /** Clears the counts and blocks that proof of the PIN of `level` clears. */
+  clearCounters(level: AccessLevel): void {
     for (const counter of level === "admin" ? COUNTERS : [level]) {
       this.memory.attemptCounts[counter] = 0
       this.blockEndTimesMs.delete(counter)

@@ -106,7 +106,7 @@ export class Session {
 
   private createCredential({ label }: RequestOf<"create_credential">): Reply<"create_credential"> {
     if (this.caller || !this.pinLevel) throw new RequestError("forbidden")
-    this.device.throttle.acceptProof(this.pinLevel)
+    this.device.throttle.clearCounters(this.pinLevel)
     const credential = this.device.accessTable.createCredential(this.pinLevel, label)
     this.caller = { credential, share: null }
     return {

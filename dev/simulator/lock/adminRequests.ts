@@ -2,6 +2,7 @@ import { bytesToHex } from "@noble/hashes/utils.js"
 import omit from "lodash/omit"
 
 import type { RequestOf } from "core/protocol/requests"
+import { FIRMWARE_PUBLIC_KEY } from "dev/fixtures/firmwareKey"
 
 import type { CredentialRecord } from "./LockMemory"
 import { LOCK_MODELS } from "./lockModels"
@@ -120,7 +121,7 @@ function commitFirmware(session: Session, caller: CredentialRecord): Reply<"comm
     memory.firmwareVersion = verifyFirmwareImage(image, {
       model: identity.model,
       version: memory.firmwareVersion,
-      publicKey: identity.firmwarePublicKey,
+      publicKey: FIRMWARE_PUBLIC_KEY,
     })
   } catch (error) {
     if (!(error instanceof FirmwareImageError)) throw error

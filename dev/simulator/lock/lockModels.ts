@@ -1,6 +1,6 @@
 import type { LockFeatures, LockSettings } from "core/transport/lockTypes"
 
-export type LockModel = "DLC-100" | "DLC-200"
+export type LockModelName = "DLC-100" | "DLC-200"
 
 interface ModelSpecification {
   features: LockFeatures
@@ -10,7 +10,7 @@ interface ModelSpecification {
 
 const DELAY_SECONDS_RANGE = { min: 5, max: 3_600 }
 
-export const LOCK_MODELS: Record<LockModel, ModelSpecification> = {
+export const LOCK_MODELS: Record<LockModelName, ModelSpecification> = {
   "DLC-100": {
     features: { delaySeconds: DELAY_SECONDS_RANGE, firmwareUpdate: false },
     defaultSettings: { delayEnabled: false, delaySeconds: 30 },

@@ -13,8 +13,8 @@ const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 }
 /** The header, the payload and the protected TLV area. */
 const HASHED_BYTE_COUNT = 32 + 16 + 15
 
-/** Returns the image's version, or the refusal's message. Any other error fails the test. */
-function getVerdict(image: Uint8Array) {
+/** An error other than `FirmwareImageError` fails the test. */
+function getVersionOrErrorMessage(image: Uint8Array) {
   try {
     return verifyFirmwareImage(image, RUNNING_FIRMWARE)
   } catch (error) {
@@ -28,7 +28,7 @@ function flipBits(offset: number, mask: number) {
 }
 
 test("versions are compared numerically", () => {
-  expect(getVerdict(VALID_IMAGE)).toBe("1.10.0")
+  expect(getVersionOrErrorMessage(VALID_IMAGE)).toBe("1.10.0")
 })
 
 test.each([
@@ -37,14 +37,16 @@ test.each([
   ["another model", { model: "DLC-100" }, "model is not DLC-200"],
   ["another key", { secretKey: new Uint8Array(32).fill(1) }, "signature does not match"],
 ])("an image with %s is refused", (_description, options, expectedMessage) => {
-  expect(getVerdict(buildFirmwareImage({ ...IMAGE_OPTIONS, ...options }))).toMatch(expectedMessage)
+  expect(getVersionOrErrorMessage(buildFirmwareImage({ ...IMAGE_OPTIONS, ...options }))).toMatch(
+    expectedMessage,
+  )
 })
 
 test("a change to any hashed byte is refused", () => {
   const offsets = fc.nat(HASHED_BYTE_COUNT - 1)
   fc.assert(
     fc.property(offsets, fc.integer({ min: 1, max: 255 }), (offset, mask) => {
-      expect(getVerdict(flipBits(offset, mask))).toMatch(/^Image /)
+      expect(getVersionOrErrorMessage(flipBits(offset, mask))).toMatch(/^Image /)
     }),
     PROPERTY_OPTIONS,
   )
@@ -54,7 +56,7 @@ test("a change to the unprotected area is refused or has no effect", () => {
   const offsets = fc.integer({ min: HASHED_BYTE_COUNT, max: VALID_IMAGE.length - 1 })
   fc.assert(
     fc.property(offsets, fc.integer({ min: 1, max: 255 }), (offset, mask) => {
-      expect(getVerdict(flipBits(offset, mask))).toMatch(/^Image |^1\.10\.0$/)
+      expect(getVersionOrErrorMessage(flipBits(offset, mask))).toMatch(/^Image |^1\.10\.0$/)
     }),
     PROPERTY_OPTIONS,
   )
@@ -65,7 +67,7 @@ test("a truncated image followed by arbitrary bytes is refused", () => {
   fc.assert(
     fc.property(prefixLengths, fc.uint8Array({ maxLength: 300 }), (prefixLength, suffix) => {
       const image = Uint8Array.from([...VALID_IMAGE.subarray(0, prefixLength), ...suffix])
-      expect(getVerdict(image)).toMatch(/^Image /)
+      expect(getVersionOrErrorMessage(image)).toMatch(/^Image /)
     }),
     PROPERTY_OPTIONS,
   )

@@ -2,6 +2,7 @@ import { Emitter, type Unsubscribe } from "core/utils/Emitter"
 
 import type { LockChannel } from "./LockChannel"
 
+/** Each interval is split into phases, so that the locks do not all advertise at once. */
 const PHASE_COUNT = 5
 
 /** Sends every lock's advertisements from one timer, which runs only while a phone scans. */
