@@ -1,12 +1,14 @@
+import assert from "node:assert"
+
 import type { LockTransport } from "core/transport/LockTransport"
+import { MOTOR_RUN_DURATION_MS } from "dev/simulator/lock/Motor"
 import type { SimulatedLock } from "dev/simulator/SimulatedLock"
 
-const MOTOR_DURATION_MS = 300
 const RADIO_LATENCY_MS = 90
 /** The lock starts a command within this time of its write, or never. */
 export const MAX_START_DELAY_MS = 3_000
 
-interface Access {
+export interface Access {
   serial: string
   level: "user" | "admin" | "share"
   /** The credential's own id, or its issuer's for a share. */
@@ -14,11 +16,13 @@ interface Access {
   label: string
   shareId?: string
   expiresAt?: number | null
+  /** The lock's `logSequence` when the share was issued. The share can read every later entry. */
+  issuedAtSequence?: number
   /** When the app was told that the access had ended. */
   endedAt?: number
 }
 
-export interface Request {
+export interface SentCommand {
   access: Access
   action: string
   sentAt: number
@@ -31,14 +35,20 @@ export interface Request {
 export class AccessLedger {
   readonly violations: string[] = []
   readonly accessByCredential = new Map<string, Access>()
-  /** Locks whose clock the protocol does not vouch for: after a power loss or a false phone clock. */
+  /** Locks whose clock can be wrong, after a power loss or a changed phone clock. */
   readonly serialsWithUntrustedClock = new Set<string>()
   /** The shares whose revocation a lock has answered. */
   readonly revokedShareIds = new Set<string>()
   maxRequestDelayMs = 0
-  private readonly requests: Request[] = []
+  private readonly commands: SentCommand[] = []
 
-  findAccess(serial: string, predicate: (access: Access) => boolean): Access[] {
+  getAccess(credential: string | undefined): Access {
+    const access = credential && this.accessByCredential.get(credential)
+    assert(access, "credential is not in the ledger")
+    return access
+  }
+
+  filterAccesses(serial: string, predicate: (access: Access) => boolean): Access[] {
     const accesses = [...this.accessByCredential.values()]
     return accesses.filter((access) => access.serial === serial && predicate(access))
   }
@@ -47,12 +57,11 @@ export class AccessLedger {
     accesses.forEach((access) => (access.endedAt ??= Date.now()))
   }
 
-  recordRequest(credential: string, action: string): Request {
-    const access = this.accessByCredential.get(credential)
+  recordCommand(access: Access, action: string): SentCommand {
     const sentAt = Date.now()
-    const request = { access, action, sentAt, deadlineAt: sentAt + MAX_START_DELAY_MS }
-    this.requests.push(request)
-    return request
+    const command = { access, action, sentAt, deadlineAt: sentAt + MAX_START_DELAY_MS }
+    this.commands.push(command)
+    return command
   }
 
   recordPinCredential(
@@ -77,9 +86,9 @@ export class AccessLedger {
   }
 
   private checkMotorRun(serial: string, action: string, label: string | null): void {
-    const startedAt = Date.now() - MOTOR_DURATION_MS
+    const startedAt = Date.now() - MOTOR_RUN_DURATION_MS
     // A phone has one command in flight per lock, so the newest candidate is the one that ran.
-    const request = this.requests.findLast(
+    const command = this.commands.findLast(
       ({ access, ...candidate }) =>
         access.serial === serial &&
         access.label === label &&
@@ -88,12 +97,12 @@ export class AccessLedger {
         !candidate.isMatched,
     )
     const description = `${action} of ${serial} by ${label}`
-    if (!request || startedAt > request.deadlineAt) {
-      this.violations.push(`${description} had no request, or started after its deadline`)
+    if (!command || startedAt > command.deadlineAt) {
+      this.violations.push(`${description} had no command, or started after its deadline`)
       return
     }
-    request.isMatched = true
-    const { endedAt, expiresAt } = request.access
+    command.isMatched = true
+    const { endedAt, expiresAt } = command.access
     if (startedAt > (endedAt ?? Infinity)) {
       this.violations.push(`${description} used revoked access`)
     }

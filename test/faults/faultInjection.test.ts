@@ -2,9 +2,9 @@ import fc from "fast-check"
 
 import { advanceTime } from "test/time"
 
+import { FaultSimulation, LOCK_COUNT, PHONE_COUNT } from "./FaultSimulation"
 import { clearFaults, FAULT_STEPS } from "./faultSteps"
-import { InvariantChecker } from "./invariants"
-import { LOCK_COUNT, Model, PHONE_COUNT } from "./Model"
+import { InvariantChecker } from "./InvariantChecker"
 import { USER_STEPS } from "./userSteps"
 
 const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 40)
@@ -13,11 +13,19 @@ const TIMEOUT_MS_PER_SEQUENCE = 5_000
 /** Longer than the longest backoff and a connection attempt after it. */
 const RECOVERY_MS = 50_000
 
-const stepArbitrary = fc.record({
+interface Step {
+  name: string
+  phoneIndex: number
+  lockIndex: number
+  value: number
+  waitMs: number
+}
+
+const stepArbitrary = fc.record<Step>({
   name: fc.oneof(
-    { weight: 2, arbitrary: fc.constantFrom("sendCommand", "runQuickAction", "shareLock") },
-    { weight: 2, arbitrary: fc.constantFrom(...Object.keys(USER_STEPS)) },
-    { weight: 2, arbitrary: fc.constantFrom(...Object.keys(FAULT_STEPS)) },
+    fc.constantFrom("sendCommand", "runQuickAction", "shareLock"),
+    fc.constantFrom(...Object.keys(USER_STEPS)),
+    fc.constantFrom(...Object.keys(FAULT_STEPS)),
   ),
   phoneIndex: fc.nat(PHONE_COUNT - 1),
   lockIndex: fc.nat(LOCK_COUNT - 1),
@@ -25,27 +33,32 @@ const stepArbitrary = fc.record({
   waitMs: fc.constantFrom(0, 40, 200, 1_100, 2_500, 6_000),
 })
 
-async function runSequence(model: Model, steps): Promise<void> {
-  const checker = new InvariantChecker(model)
-  await model.start()
+async function runSequence(simulation: FaultSimulation, steps: Step[]): Promise<void> {
+  const checker = new InvariantChecker(simulation)
+  await simulation.start()
   for (const { name, phoneIndex, lockIndex, value, waitMs } of steps) {
-    const context = { model, phone: model.phones[phoneIndex], lock: model.locks[lockIndex], value }
+    const context = {
+      simulation,
+      phone: simulation.phones[phoneIndex],
+      lock: simulation.locks[lockIndex],
+      value,
+    }
     if (name in USER_STEPS) {
-      model.startAction(() => USER_STEPS[name](context))
+      simulation.startAction(() => USER_STEPS[name](context))
     } else {
       FAULT_STEPS[name](context)
     }
-    await model.relaunchKilledPhones()
+    await simulation.relaunchKilledPhones()
     await advanceTime(waitMs)
-    await model.relaunchKilledPhones()
+    await simulation.relaunchKilledPhones()
     checker.checkAfterStep()
   }
-  clearFaults(model)
+  clearFaults(simulation)
   do {
-    await model.relaunchKilledPhones()
+    await simulation.relaunchKilledPhones()
     await advanceTime(RECOVERY_MS)
-  } while (model.phones.some(({ isKilled }) => isKilled))
-  await checker.checkAtRest()
+  } while (simulation.phones.some(({ isKilled }) => isKilled))
+  await checker.checkAfterRecovery()
 }
 
 test(
@@ -53,9 +66,9 @@ test(
   async () => {
     const sequences = fc.array(stepArbitrary, { maxLength: 40, size: "max" })
     const property = fc.asyncProperty(sequences, async (steps) => {
-      const model = new Model()
-      await runSequence(model, steps).finally(() => model.stop())
-      expect(model.pendingActions.size).toBe(0)
+      const simulation = new FaultSimulation()
+      await runSequence(simulation, steps).finally(() => simulation.stop())
+      expect(simulation.pendingActions.size).toBe(0)
     })
 
     await fc.assert(property, { seed: SEED, numRuns: SEQUENCE_COUNT, includeErrorInReport: true })

@@ -1,45 +1,44 @@
-/** What goes wrong. Each step picks its variant from `value`, an arbitrary natural number. */
-
 import { millisecondsInDay } from "date-fns/constants"
 
-import type { Model } from "./Model"
-import { setStorageLatency } from "./setStorageLatency"
-import { pickOption, type StepContext } from "./userSteps"
+import type { FaultSimulation } from "./FaultSimulation"
+import { pickOption, type StepContext } from "./stepContext"
 
 const DELAYS_MS = [0, 700, 2_900, 4_000, 6_000]
 const STORAGE_LATENCIES_MS = [30, 150, 600]
 const STORAGE_NAMES = ["keyValueStorage", "credentialStorage"] as const
 
 export const FAULT_STEPS: Record<string, (context: StepContext) => void> = {
-  dropConnection({ model, lock, value }) {
+  dropConnection({ simulation, lock, value }) {
     const direction = pickOption(["to_lock", "to_phone"] as const, value)
-    model.site.radio.dropAfterPackets(lock.serial, direction, Math.floor(value / 2) % 6)
+    simulation.site.radio.dropAfterPackets(lock.serial, direction, Math.floor(value / 2) % 6)
   },
-  delayRequests({ model, lock, value }) {
+  delayRequests({ simulation, lock, value }) {
     const delayMs = pickOption(DELAYS_MS, value)
-    model.site.radio.setRequestDelay(lock.serial, delayMs)
-    model.ledger.maxRequestDelayMs = Math.max(model.ledger.maxRequestDelayMs, delayMs)
+    simulation.site.radio.setRequestDelay(lock.serial, delayMs)
+    simulation.ledger.maxRequestDelayMs = Math.max(simulation.ledger.maxRequestDelayMs, delayMs)
   },
-  delayResponses({ model, lock, value }) {
-    model.site.radio.setResponseDelay(lock.serial, pickOption(DELAYS_MS, value))
+  delayResponses({ simulation, lock, value }) {
+    simulation.site.radio.setResponseDelay(lock.serial, pickOption(DELAYS_MS, value))
   },
-  toggleRange({ model: { site }, lock }) {
+  toggleRange({ simulation: { site }, lock }) {
     site.radio.setInRange(lock.serial, !site.radio.isInRange(lock.serial))
   },
   toggleJam({ lock }) {
     lock.setJammed(!lock.isJammed)
   },
-  togglePower({ model, lock }) {
-    model.ledger.serialsWithUntrustedClock.add(lock.serial)
+  togglePower({ simulation, lock }) {
+    simulation.ledger.serialsWithUntrustedClock.add(lock.serial)
     if (lock.hasPower) lock.losePower()
     else lock.restorePower()
   },
-  changeClock({ model, phone, value }) {
+  changeClock({ simulation, phone, value }) {
     phone.services.clock.wallTimeOffsetMs = pickOption([-2, 0, 2], value) * millisecondsInDay
     // A lock takes its time from any phone that has a PIN, and never from a share.
-    for (const { serial } of model.locks) {
-      if (model.ledger.findAccess(serial, ({ label }) => label === phone.label).length > 0) {
-        model.ledger.serialsWithUntrustedClock.add(serial)
+    for (const { serial } of simulation.locks) {
+      if (
+        simulation.ledger.filterAccesses(serial, ({ label }) => label === phone.label).length > 0
+      ) {
+        simulation.ledger.serialsWithUntrustedClock.add(serial)
       }
     }
   },
@@ -56,7 +55,7 @@ export const FAULT_STEPS: Record<string, (context: StepContext) => void> = {
   },
   delayStorage({ phone, value }) {
     const storage = phone.services[pickOption(STORAGE_NAMES, value)]
-    setStorageLatency(storage, pickOption(STORAGE_LATENCIES_MS, value))
+    storage.faults.latencyMs = pickOption(STORAGE_LATENCIES_MS, value)
   },
   killApp({ phone }) {
     phone.kill()
@@ -66,13 +65,14 @@ export const FAULT_STEPS: Record<string, (context: StepContext) => void> = {
   },
 }
 
-export function clearFaults({ site: { radio }, locks, phones }: Model): void {
+export function clearFaults({ site: { radio }, locks, phones }: FaultSimulation): void {
   for (const lock of locks) {
     radio.setInRange(lock.serial, true)
     radio.setRequestDelay(lock.serial, 0)
     radio.setResponseDelay(lock.serial, 0)
+    // Replaces any scheduled drop with one that never happens.
     radio.dropAfterPackets(lock.serial, "to_lock", Infinity)
-    if (!lock.hasPower) lock.restorePower()
+    lock.restorePower()
   }
   for (const { services } of phones) {
     services.appState.setStatus("active")

@@ -4,11 +4,14 @@ import { millisecondsInDay } from "date-fns/constants"
 
 import { summarizeGroup } from "core/locks/groupSummary"
 import { seedLock, seedSettings } from "dev/fixtures/seedPhone"
+import type { SimulatedLock } from "dev/simulator/SimulatedLock"
+import { createLogEntries } from "test/builders/activity"
 import { launchStores } from "test/launchStores"
 import { TestSite } from "test/TestSite"
 import { advanceTime, waitForResult, waitUntil } from "test/time"
 
-let site, lock
+let site: TestSite
+let lock: SimulatedLock
 
 beforeEach(() => {
   site = new TestSite()
@@ -26,13 +29,6 @@ function launchCrewPhone(userLabel = "Crew") {
   seedSettings(phone, { appLock: false, userLabel })
   seedLock(phone, lock, { name: "Door" })
   return launchConnected(phone)
-}
-
-function appendLogEntries(count) {
-  const at = Date.now() - count
-  lock.appendLogEntries(
-    Array.from({ length: count }, (_, index) => ({ at: at + index, action: "lock" })),
-  )
 }
 
 describe("commands", () => {
@@ -123,7 +119,7 @@ describe("state", () => {
 describe("log", () => {
   test("trimmed entries do not return after a restart with a higher retention", async () => {
     seedSettings(site.phone, { appLock: false, activityRetention: 100 })
-    appendLogEntries(150)
+    lock.appendLogEntries(createLogEntries(150, Date.now()))
     const first = await launchConnected()
     await first.app.settings.update({ activityRetention: 500 })
     first.app.launcher.stop()
@@ -135,7 +131,7 @@ describe("log", () => {
 
   test("after a long absence every page is read and the overwritten range is a gap", async () => {
     seedSettings(site.phone, { appLock: false, activityRetention: 2_000 })
-    appendLogEntries(1_200)
+    lock.appendLogEntries(createLogEntries(1_200, Date.now()))
 
     const { app, model } = await launchConnected()
 
@@ -205,13 +201,13 @@ describe("connections", () => {
   })
 })
 
-test("a lost phone is revoked alone", async () => {
+test("revoking a lost phone leaves the other phones connected", async () => {
   const { app, model } = await launchConnected()
   const [lost, kept] = [await launchCrewPhone("Lost"), await launchCrewPhone("Kept")]
   await waitForResult(app.admin.signIn(model, lock.pins.admin))
   const grants = await waitForResult(app.admin.listGrants(model))
 
-  const lostGrant = grants.find(({ label }) => label === "Lost")
+  const lostGrant = grants.find(({ label }) => label === "Lost")!
   await waitForResult(app.admin.revokeGrant(model, lostGrant))
   await advanceTime(10_000)
 

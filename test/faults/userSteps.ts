@@ -1,26 +1,11 @@
-/** What users do. Each step picks its variant from `value`, an arbitrary natural number. */
-
 import { millisecondsInDay } from "date-fns/constants"
 
 import { canShare } from "app/models/sharing/ShareIssuer"
-import type { SimulatedLock } from "dev/simulator/SimulatedLock"
 
-import { MAX_START_DELAY_MS } from "./AccessLedger"
-import type { Model } from "./Model"
-import type { ModelPhone } from "./ModelPhone"
-
-export interface StepContext {
-  model: Model
-  phone: ModelPhone
-  lock: SimulatedLock
-  value: number
-}
+import { type Access, MAX_START_DELAY_MS } from "./AccessLedger"
+import { pickOption, type StepContext } from "./stepContext"
 
 const SHORT_SHARE_LIFETIME_MS = 15_000
-
-export function pickOption<Option>(options: readonly Option[], value: number): Option {
-  return options[value % options.length]
-}
 
 function findStoredLock({ phone, lock }: StepContext) {
   return phone.app.locks.findBySerial(lock.serial)
@@ -34,16 +19,16 @@ async function sendCommand(context: StepContext) {
   }
 }
 
-/** Independent fault steps rarely coincide with a command, so this step and the next force it. */
+/** Independent fault steps rarely coincide with a command, so this step and the next combine both. */
 async function sendDelayedCommand(context: StepContext) {
-  const { model, lock } = context
-  model.site.radio.setRequestDelay(lock.serial, MAX_START_DELAY_MS + 1_000)
+  const { simulation, lock } = context
+  simulation.site.radio.setRequestDelay(lock.serial, MAX_START_DELAY_MS + 1_000)
   await sendCommand(context)
-  model.site.radio.setRequestDelay(lock.serial, 0)
+  simulation.site.radio.setRequestDelay(lock.serial, 0)
 }
 
 async function sendUnansweredCommand(context: StepContext) {
-  context.model.site.radio.dropAfterPackets(context.lock.serial, "to_phone", 0)
+  context.simulation.site.radio.dropAfterPackets(context.lock.serial, "to_phone", 0)
   await sendCommand(context)
 }
 
@@ -62,11 +47,11 @@ async function enterPin(context: StepContext) {
 }
 
 async function shareLock(context: StepContext) {
-  const { model, phone, value } = context
+  const { simulation, phone, lock, value } = context
   const storedLock = findStoredLock(context)
   if (!storedLock || !canShare(storedLock)) return
-  const label = `Share ${model.nextNumber++}`
-  const recipientPhone = model.phones.findLast((candidate) => candidate !== phone)
+  const label = `Share ${simulation.nextUniqueNumber++}`
+  const recipientPhone = simulation.phones.findLast((candidate) => candidate !== phone)!
 
   // Creating the share nearly a day in the past makes it expire within the sequence.
   const { clock } = phone.services
@@ -83,13 +68,14 @@ async function shareLock(context: StepContext) {
 
   const payloads = recipientPhone.app.shareImport.parseShare(url)
   const [{ serial, shareId, issuerCredentialId }] = share.locks
-  model.ledger.accessByCredential.set(payloads[0].credential, {
+  simulation.ledger.accessByCredential.set(payloads[0].credential, {
     serial,
     level: "share",
     credentialId: issuerCredentialId,
     label,
     shareId,
     expiresAt: share.expiresAt,
+    issuedAtSequence: lock.status.logSequence,
   })
   await recipientPhone.app.shareImport.importLocks(payloads, null)
 }
@@ -111,39 +97,46 @@ async function signInAsAdmin(context: StepContext) {
 async function changePin(context: StepContext) {
   const session = await signInAsAdmin(context)
   if (!session) return
-  const { model, lock, value } = context
+  const { simulation, lock, value } = context
   const { admin, storedLock } = session
   const level = pickOption(["user", "admin"] as const, value)
-  const candidates = model.ledger.findAccess(lock.serial, () => true)
+  const candidates = simulation.ledger.filterAccesses(lock.serial, () => true)
 
-  const outcome = await admin.changePin(storedLock, level, String(900_000 + model.nextNumber++))
+  const outcome = await admin.changePin(
+    storedLock,
+    level,
+    String(900_000 + simulation.nextUniqueNumber++),
+  )
 
   if (outcome === "confirmed") {
     const endedIds = candidates
       .filter((access) => access.level === level)
       .map((access) => access.credentialId)
       .filter((credentialId) => credentialId !== storedLock.record.credentialId)
-    const hasEnded = (access) =>
+    const hasEnded = (access: Access) =>
       endedIds.includes(access.credentialId) || (level === "user" && access.level === "share")
-    model.ledger.endAccess(candidates.filter(hasEnded))
+    simulation.ledger.endAccess(candidates.filter(hasEnded))
   }
 }
 
 async function revokeGrant(context: StepContext) {
   const session = await signInAsAdmin(context)
   if (!session) return
-  const { model, lock, value } = context
+  const { simulation, lock, value } = context
   const grants = await session.admin.listGrants(session.storedLock)
   const grant = pickOption(grants, value)
   if (!grant || grant.isCaller) return
-  const matches = model.ledger.findAccess(lock.serial, ({ label }) => label === grant.label)
+  const matches = simulation.ledger.filterAccesses(
+    lock.serial,
+    ({ label }) => label === grant.label,
+  )
 
   const outcome = await session.admin.revokeGrant(session.storedLock, grant)
 
   // A phone that entered a PIN twice has two credentials, which the label cannot tell apart.
   const isUnique = grants.filter(({ label }) => label === grant.label).length === 1
   if (outcome === "confirmed" && isUnique && matches.length === 1) {
-    model.ledger.endAccess(matches)
+    simulation.ledger.endAccess(matches)
   }
 }
 
@@ -152,7 +145,7 @@ async function setDelay(context: StepContext) {
   await session?.admin.setDelay(session.storedLock, pickOption([5, null], context.value))
 }
 
-export const USER_STEPS = {
+export const USER_STEPS: Record<string, (context: StepContext) => Promise<void>> = {
   sendCommand,
   sendDelayedCommand,
   sendUnansweredCommand,

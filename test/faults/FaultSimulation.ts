@@ -4,23 +4,23 @@ import { stopAllApps } from "test/launchStores"
 import { TestSite } from "test/TestSite"
 
 import { AccessLedger } from "./AccessLedger"
-import { ModelPhone } from "./ModelPhone"
+import { ObservedPhone } from "./ObservedPhone"
 
 export const PHONE_COUNT = 3
 export const LOCK_COUNT = 3
 
 /** An admin's phone, a user's phone and a guest's phone, and the locks that they share. */
-export class Model {
+export class FaultSimulation {
   readonly site = new TestSite()
   readonly ledger = new AccessLedger()
   readonly locks: SimulatedLock[] = Array.from({ length: LOCK_COUNT }, () => this.site.addLock())
   readonly phones = ["Owner", "Driver", "Guest"].map(
-    (label) => new ModelPhone(label, this.site, this.ledger),
+    (label) => new ObservedPhone(label, this.site, this.ledger),
   )
   readonly pendingActions = new Set<Promise<unknown>>()
   readonly unexpectedErrors: unknown[] = []
   /** Makes share labels and new PINs unique. */
-  nextNumber = 1
+  nextUniqueNumber = 1
 
   async start(): Promise<void> {
     const [owner, driver] = this.phones
@@ -34,10 +34,12 @@ export class Model {
     }
   }
 
-  /** Starts a user's action without waiting for it. It may fail, with a message for the user. */
+  /** Starts a user's action without waiting for it. An error with no user message is unexpected. */
   startAction(action: () => Promise<unknown>): void {
     const promise = action()
-      .catch((error) => findErrorMessage(error) ?? this.unexpectedErrors.push(error))
+      .catch((error: unknown) => {
+        if (!findErrorMessage(error)) this.unexpectedErrors.push(error)
+      })
       .finally(() => this.pendingActions.delete(promise))
     this.pendingActions.add(promise)
   }

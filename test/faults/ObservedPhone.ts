@@ -1,3 +1,4 @@
+import { isLockError } from "core/transport/LockError"
 import { FakeCredentialStorage } from "dev/fakes/FakeCredentialStorage"
 import { FakeKeyValueStorage } from "dev/fakes/FakeKeyValueStorage"
 import { seedLock, seedSettings } from "dev/fixtures/seedPhone"
@@ -5,19 +6,20 @@ import type { SimulatedLock } from "dev/simulator/SimulatedLock"
 import { launchStores, type RunningApp } from "test/launchStores"
 import type { TestPhone, TestSite } from "test/TestSite"
 
-import { type AccessLedger, MAX_START_DELAY_MS, type Request } from "./AccessLedger"
+import { type AccessLedger, MAX_START_DELAY_MS, type SentCommand } from "./AccessLedger"
 
 /** One phone across app kills, with a record of what its transport sent and received. */
-export class ModelPhone {
+export class ObservedPhone {
   services: TestPhone
-  app: RunningApp
+  /** Set by `launch`. */
+  app!: RunningApp
   /** The states that each lock has reported to this phone, oldest first. */
   readonly reportedStates = new Map<string, string[]>()
   /** Locks that have reported since the last launch. The others show a stored state. */
   readonly currentSerials = new Set<string>()
   /** Each tap allows one command to its lock. */
   readonly tappedSerials = new Set<string>()
-  private readonly pendingRequestsByBleId = new Map<string, Request>()
+  private readonly pendingCommandsByBleId = new Map<string, SentCommand>()
   private storageAtKill: Partial<TestPhone> | null = null
 
   constructor(
@@ -36,10 +38,14 @@ export class ModelPhone {
   seedLock(lock: SimulatedLock, level: "user" | "admin"): void {
     const { serial } = lock
     const record = seedLock(this.services, lock, { name: serial, credentialLevel: level })
-    const { credential } = JSON.parse(this.services.credentialStorage.entries.get(record.id)).data
+    const credential = this.readCredential(record.id)
     const fields = { serial, level, label: this.label }
     this.ledger.recordPinCredential(this.services.lockTransport, credential, fields)
     this.reportedStates.set(serial, [lock.state])
+  }
+
+  readCredential(lockId: string): string {
+    return JSON.parse(this.services.credentialStorage.entries.get(lockId)!).data.credential
   }
 
   async launch(): Promise<void> {
@@ -78,7 +84,7 @@ export class ModelPhone {
     const transport = this.services.lockTransport
     const connect = transport.connect.bind(transport)
     const writePin = transport.writePin.bind(transport)
-    const command = transport.command.bind(transport)
+    const sendCommand = transport.command.bind(transport)
     const revokeShare = transport.revokeShare.bind(transport)
     const credentialsByBleId = new Map<string, string>()
 
@@ -103,21 +109,22 @@ export class ModelPhone {
       return logEntry
     }
     transport.command = async (bleId, action, signal) => {
-      const request = this.ledger.recordRequest(credentialsByBleId.get(bleId), action)
-      if (!this.tappedSerials.delete(request.access.serial)) {
+      const access = this.ledger.getAccess(credentialsByBleId.get(bleId))
+      const command = this.ledger.recordCommand(access, action)
+      if (!this.tappedSerials.delete(access.serial)) {
         this.ledger.violations.push(`${this.label} sent ${action} to ${bleId} without a tap`)
       }
-      this.pendingRequestsByBleId.set(bleId, request)
+      this.pendingCommandsByBleId.set(bleId, command)
       try {
-        return await command(bleId, action, signal)
+        return await sendCommand(bleId, action, signal)
       } catch (error) {
-        // Only a lost connection leaves the command free to start after the app has given up.
-        if (error.code !== "connection_lost") {
-          request.deadlineAt = Math.min(request.deadlineAt, Date.now())
+        // Only after `connection_lost` may the lock still start a command that has failed.
+        if (!isLockError(error, "connection_lost")) {
+          command.deadlineAt = Math.min(command.deadlineAt, Date.now())
         }
         throw error
       } finally {
-        this.pendingRequestsByBleId.delete(bleId)
+        this.pendingCommandsByBleId.delete(bleId)
       }
     }
   }
@@ -130,8 +137,8 @@ export class ModelPhone {
       const connection = await connect(bleId, timeoutMs, onDisconnect)
       const write = connection.write.bind(connection)
       connection.write = (packet) => {
-        const request = this.pendingRequestsByBleId.get(bleId)
-        if (request) request.deadlineAt = Date.now() + MAX_START_DELAY_MS
+        const command = this.pendingCommandsByBleId.get(bleId)
+        if (command) command.deadlineAt = Date.now() + MAX_START_DELAY_MS
         return write(packet)
       }
       return connection
