@@ -35,7 +35,7 @@ export type SharedLock = z.infer<typeof sharedLockSchema>
 /** In order of precedence: a whole share has the first status that any of its locks has. */
 const STATUSES = [
   "revocation_pending",
-  "active",
+  "active", // No end is known. A lock does not tell the issuer which share another phone revoked.
   "not_revocable", // The share may still work, but this phone no longer has the issuing credential.
   "expired",
   "ended_by_pin_change",

@@ -10,7 +10,7 @@ export const issuedShares = {
   created: "Created {{time}}",
   until: "Until {{endTime}}",
   status: {
-    active: "Active",
+    active: "Issued",
     revocation_pending: "Waiting to revoke",
     revoked: "Revoked",
     expired: "Expired",
@@ -19,8 +19,8 @@ export const issuedShares = {
   },
   revokedCount: "Revoked on {{count}} of {{total}} locks",
   lockStatus: {
-    active: "Opens with this share",
-    revocation_pending: "Still opens until you're near it",
+    active: "Opens unless an admin has ended it",
+    revocation_pending: "Still opens unless an admin has ended it",
     refused: "Its list of shares is full. Change its user PIN to end them all",
     revoked: "Revoked, confirmed by the lock",
     expired: "The share has expired",
