@@ -2,7 +2,9 @@ import { screen } from "@testing-library/react-native"
 import { millisecondsInDay } from "date-fns/constants"
 
 import { isLockKey } from "core/storage/storageKeys"
-import { press, renderApp } from "test/renderApp"
+import { launchStores } from "test/launchStores"
+import { advanceAppTime, press, renderApp } from "test/renderApp"
+import { issueShare } from "test/steps/sharing"
 import { TestSite } from "test/TestSite"
 
 let site: TestSite
@@ -54,4 +56,39 @@ test("acceptance 8: an expired share shows This share has expired and adds nothi
   expect(screen.getByText("This share has expired")).toBeOnTheScreen()
   expect([...crewPhone.keyValueStorage.entries.keys()].filter(isLockKey)).toEqual([])
   expect(crewPhone.credentialStorage.entries.size).toBe(0)
+})
+
+describe("a link that launches a fresh install", () => {
+  async function importLink(locks) {
+    const office = await launchStores(site.phone)
+    const { url } = await issueShare(office, locks)
+    office.launcher.stop()
+    const crewPhone = site.addPhone("crew")
+    crewPhone.bluetoothPermission.status = "requestable"
+    crewPhone.incomingUrls.openUrl(url)
+    await renderApp(crewPhone)
+    await advanceAppTime(300)
+    await press("Add")
+  }
+
+  test("with one lock asks for the Bluetooth permission, and then unlocks", async () => {
+    const lock = site.addPairedLock()
+    await importLink([lock])
+
+    await press("Allow Bluetooth")
+    await press("Unlock", { settleMs: 3_000 })
+
+    expect(lock.state).toBe("unlocked")
+  })
+
+  test("with two locks asks for the Bluetooth permission, and then unlocks", async () => {
+    const locks = site.addPairedLocks(2)
+    await importLink(locks)
+
+    await press("Allow Bluetooth")
+    await press(/^Lock 1/)
+    await press("Unlock", { settleMs: 4_000 })
+
+    expect(locks[0].state).toBe("unlocked")
+  })
 })
