@@ -71,6 +71,10 @@ export class BluetoothLockTransport implements LockTransport {
     return this.sharedScan.subscribe(isolateListener(listener))
   }
 
+  isScanDelayed(): boolean {
+    return this.sharedScan.isDelayed
+  }
+
   async connect(bleId: string, options: ConnectOptions): Promise<LockSession> {
     const credential = decodeCredential(options.credential)
     const { session } = await this.registry.replaceConnection(bleId).open({

@@ -78,6 +78,8 @@ export interface LockTransport {
 
   /** Joins the shared scan, which runs while it has a listener and restarts itself after errors. */
   scan(listener: (advertisement: LockAdvertisement) => void): Unsubscribe
+  /** Whether the scan is waiting to start, so that even a lock in range is not reported. */
+  isScanDelayed(): boolean
 
   /** Opens a session, replacing any connection to `bleId`. The session is kept alive while idle. */
   connect(bleId: string, options: ConnectOptions): Promise<LockSession>

@@ -15,6 +15,8 @@ const RESTART_INTERVAL_MS = 5 * 60_000
 
 /** Runs the phone's single scan while Bluetooth is on and there is a listener. */
 export class SharedScan {
+  /** True while the scan waits for the start limit, or for its retry after an error. */
+  isDelayed = false
   private readonly advertisements = new Emitter<LockAdvertisement>()
   private recentStartTimesMs: number[] = []
   private isBluetoothOn = false
@@ -60,7 +62,7 @@ export class SharedScan {
     const windowStartMs = this.recentStartTimesMs.at(-MAX_START_COUNT) ?? -Infinity
     const delayMs = windowStartMs + START_WINDOW_MS - nowMs
     if (delayMs > 0) {
-      this.scheduleRestart(delayMs)
+      this.delayScan(delayMs)
       return
     }
     this.recentStartTimesMs = [...this.recentStartTimesMs, nowMs].slice(-MAX_START_COUNT)
@@ -79,6 +81,12 @@ export class SharedScan {
     clearTimeout(this.startTimer)
     this.stopGattScan?.()
     this.stopGattScan = null
+    this.isDelayed = false
+  }
+
+  private delayScan(delayMs: number): void {
+    this.isDelayed = true
+    this.scheduleRestart(delayMs)
   }
 
   private scheduleRestart(delayMs: number): void {
@@ -97,7 +105,7 @@ export class SharedScan {
 
   private handleScanError(): void {
     if (this.isBluetoothOn) {
-      this.scheduleRestart(RETRY_DELAY_MS)
+      this.delayScan(RETRY_DELAY_MS)
     }
   }
 }

@@ -3,7 +3,9 @@ import fc from "fast-check"
 import { getActivityKey, getLockKey } from "core/storage/storageKeys"
 import { seedLock, seedSettings } from "dev/fixtures/seedPhone"
 import { corruptActivity, createLogEntries } from "test/builders/activity"
+import { setStorageLatency } from "test/faults/setStorageLatency"
 import { launchStores } from "test/launchStores"
+import { importShare, issueShare } from "test/steps/sharing"
 import { TestSite } from "test/TestSite"
 import { advanceTime, waitForResult, waitUntil } from "test/time"
 
@@ -138,6 +140,24 @@ test("each write of log entries holds the matching cursor", async () => {
 
   expect(writes.length).toBeGreaterThan(1)
   expect(writes.filter(({ cursor, newestSequence }) => cursor !== newestSequence)).toEqual([])
+})
+
+test("a share imported during the first log read gets the older entries too", async () => {
+  const office = await launchConnected()
+  const olderShare = await issueShare(office, [lock], { expiryDays: null })
+  await sendCommand(office, "unlock")
+  const newerShare = await issueShare(office, [lock])
+  await sendCommand(office, "lock")
+  const crewPhone = site.addPhone("crew")
+  const crew = await launchStores(crewPhone)
+  await importShare(crew, newerShare.url)
+  await waitUntil(() => crew.getModel(lock).link.isSyncing)
+  setStorageLatency(crewPhone.credentialStorage, 1_000)
+
+  await waitForResult(importShare(crew, olderShare.url))
+  await advanceTime(10_000)
+
+  expect(await getSequences(crew)).toEqual([2, 1])
 })
 
 describe("after a failed write", () => {

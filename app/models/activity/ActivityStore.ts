@@ -70,15 +70,19 @@ export class ActivityStore {
     )
   }
 
-  /** Stores `page` and moves the cursor in one transaction, unless the cursor has since changed. */
+  /**
+   * Stores `page` and moves the cursor in one transaction, unless the cursor or the credential has
+   * changed since the page was requested.
+   */
   storeLogPage(
     lock: LockModel,
     page: LogPage,
-    cursor: { from: number; to: number },
+    cursor: { from: number; to: number; credentialRevision: number },
   ): Promise<void> {
     return this.database.runExclusive(async () => {
       const storedEvents = await this.readEvents(lock.id)
-      if (lock.record.logCursor === cursor.from) {
+      const { record, credentialRevision } = lock
+      if (record.logCursor === cursor.from && credentialRevision === cursor.credentialRevision) {
         const incomingEvents = convertLogPage(lock.id, page, storedEvents)
         await this.writeEvents(lock, storedEvents, incomingEvents, { logCursor: cursor.to })
       }

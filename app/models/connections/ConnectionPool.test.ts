@@ -284,3 +284,23 @@ test("a connection closes when its share expires", async () => {
 
   expect(app.getModel(lock).connection).not.toBe("connected")
 })
+
+test("a lock whose share has expired gets no connection attempt", async () => {
+  site.addPairedLock({ shareExpiresAt: Date.now() })
+  const connect = jest.spyOn(site.phone.gattClient, "connect")
+  await launchStores(site.phone)
+
+  await advanceTime(10_000)
+
+  expect(connect).not.toHaveBeenCalled()
+})
+
+test("the retry of a refused credential is not shown as connecting", async () => {
+  const lock = site.addPairedLock({ accessProblem: "share_expired" })
+  const app = await launchStores(site.phone)
+  const model = app.getModel(lock)
+
+  await waitUntil(() => model.link.state === "opening")
+
+  expect(model.connection).toBe("disconnected")
+})

@@ -9,6 +9,7 @@ import type { Clock } from "core/utils/Clock"
 import type { Unsubscribe } from "core/utils/Emitter"
 
 import { createPoolEntry } from "./createPoolEntry"
+import { findConnectTarget } from "./findConnectTarget"
 import type { ScanStore } from "./ScanStore"
 import { SessionRequest, type SessionRequestOptions } from "./SessionRequest"
 import type { SessionEvent, SessionStore } from "./SessionStore"
@@ -104,6 +105,9 @@ export class ConnectionPool {
       lock.link.clearBackoff()
     }
     const timer = setInterval(() => {
+      if (this.scan.isDelayed) {
+        this.assumeAdvertisements()
+      }
       this.update()
     }, UPDATE_INTERVAL_MS)
     return () => {
@@ -120,6 +124,15 @@ export class ConnectionPool {
         if (!request.options.isBatch) {
           this.update()
         }
+      }
+    }
+  }
+
+  private assumeAdvertisements(): void {
+    const nowMs = this.clock.getMonotonicTimeMs()
+    for (const request of this.requests) {
+      if (findConnectTarget(this.scan, request.lock, request, nowMs)) {
+        request.handleAdvertisement(nowMs)
       }
     }
   }
@@ -178,8 +191,9 @@ export class ConnectionPool {
     const times = { nowMs, wallTimeMs: this.clock.getWallTimeMs() }
     const requestsByLock = new Map([...this.requests].map((request) => [request.lock, request]))
     const entries = this.locks.all.flatMap((lock) => {
-      const advertisement = this.scan.getAdvertisement(lock.serial)
-      return createPoolEntry(lock, advertisement, requestsByLock.get(lock), times) ?? []
+      const request = requestsByLock.get(lock)
+      const target = findConnectTarget(this.scan, lock, request, nowMs)
+      return createPoolEntry(lock, target, request, times) ?? []
     })
     const isPastDelay = nowMs - (this.startedAtMs ?? nowMs) >= AUTO_CONNECT_DELAY_MS
     return getNextPoolStep(entries, {
@@ -190,14 +204,16 @@ export class ConnectionPool {
 
   private applyStep({ type, lockId }: PoolStep): void {
     const lock = this.locks.getById(lockId)
-    const advertisement = this.scan.getAdvertisement(lock.serial)
+    const requests = this.findRequests(lock)
+    const nowMs = this.clock.getMonotonicTimeMs()
+    const target = findConnectTarget(this.scan, lock, requests.at(-1), nowMs)
     if (type === "disconnect") {
       this.sessions.close(lock)
-    } else if (advertisement) {
-      for (const request of this.findRequests(lock)) {
+    } else if (target) {
+      for (const request of requests) {
         request.handleAttemptStart()
       }
-      void this.sessions.open(lock, advertisement.bleId)
+      void this.sessions.open(lock, target.bleId)
     }
   }
 

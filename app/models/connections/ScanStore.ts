@@ -11,6 +11,8 @@ import type { BluetoothStore } from "./BluetoothStore"
 
 /** A lock that has not advertised for this long is out of range. */
 const ADVERTISEMENT_TIMEOUT_MS = 6_000
+/** Outlasts the longest delay of the scan. */
+const RECENT_ADVERTISEMENT_MS = 40_000
 const REFRESH_INTERVAL_MS = 1_000
 const STRONG_SIGNAL_RSSI = -60
 const GOOD_SIGNAL_RSSI = -78
@@ -33,7 +35,11 @@ function getSignalStrength(rssi: number): SignalStrength {
 export class ScanStore {
   /** In order of first advertisement. It changes far less often than advertisements arrive. */
   readonly signalsBySerial = observable.map<string, SignalStrength>()
+  /** The scan is waiting to start, so a missing advertisement says nothing about a lock's range. */
+  isDelayed = false
   private readonly advertisementsBySerial = new Map<string, ReceivedAdvertisement>()
+  /** Unlike `advertisementsBySerial`, it is kept when the scan stops. */
+  private readonly lastAdvertisementsBySerial = new Map<string, ReceivedAdvertisement>()
   private readonly advertisements = new Emitter<LockAdvertisement>()
 
   constructor(
@@ -43,6 +49,7 @@ export class ScanStore {
     private readonly lifecycle: LifecycleStore,
   ) {
     makeObservable<this, "setSignal" | "refreshSignals">(this, {
+      isDelayed: observable,
       isScanning: computed,
       removeAdvertisement: action,
       setSignal: action,
@@ -66,6 +73,15 @@ export class ScanStore {
     return this.advertisementsBySerial.get(serial)
   }
 
+  /** The address of a lock that was in range during this scan or just before it. Not observable. */
+  getRecentBleId(serial: string): string | undefined {
+    const advertisement = this.lastAdvertisementsBySerial.get(serial)
+    const oldestTimeMs = this.clock.getMonotonicTimeMs() - RECENT_ADVERTISEMENT_MS
+    return advertisement && advertisement.receivedAtMs > oldestTimeMs
+      ? advertisement.bleId
+      : undefined
+  }
+
   subscribeToAdvertisements(listener: (advertisement: LockAdvertisement) => void): Unsubscribe {
     return this.advertisements.subscribe(listener)
   }
@@ -73,6 +89,7 @@ export class ScanStore {
   /** Treats the lock as out of range until it advertises again. */
   removeAdvertisement(serial: string): void {
     this.advertisementsBySerial.delete(serial)
+    this.lastAdvertisementsBySerial.delete(serial)
     this.signalsBySerial.delete(serial)
   }
 
@@ -80,12 +97,14 @@ export class ScanStore {
     const stopScan = this.transport.scan((advertisement) => {
       this.handleAdvertisement(advertisement)
     })
+    this.refreshSignals()
     const timer = setInterval(() => {
       this.refreshSignals()
     }, REFRESH_INTERVAL_MS)
     return action(() => {
       stopScan()
       clearInterval(timer)
+      this.isDelayed = false
       this.advertisementsBySerial.clear()
       this.signalsBySerial.clear()
     })
@@ -93,8 +112,9 @@ export class ScanStore {
 
   private handleAdvertisement(advertisement: LockAdvertisement): void {
     const isNew = !this.advertisementsBySerial.has(advertisement.serial)
-    const receivedAtMs = this.clock.getMonotonicTimeMs()
-    this.advertisementsBySerial.set(advertisement.serial, { ...advertisement, receivedAtMs })
+    const received = { ...advertisement, receivedAtMs: this.clock.getMonotonicTimeMs() }
+    this.advertisementsBySerial.set(advertisement.serial, received)
+    this.lastAdvertisementsBySerial.set(advertisement.serial, received)
     if (isNew) {
       this.setSignal(advertisement)
     }
@@ -106,6 +126,7 @@ export class ScanStore {
   }
 
   private refreshSignals(): void {
+    this.isDelayed = this.transport.isScanDelayed()
     const now = this.clock.getMonotonicTimeMs()
     for (const advertisement of this.advertisementsBySerial.values()) {
       if (now - advertisement.receivedAtMs >= ADVERTISEMENT_TIMEOUT_MS) {

@@ -82,6 +82,7 @@ export class SyncStore {
   private async readLog(lock: LockModel, bleId: string): Promise<void> {
     const { generation } = lock.link
     while (hasUnreadEntries(lock) && lock.link.generation === generation) {
+      const { credentialRevision } = lock
       const { logCursor, logSequence } = lock.record
       const page = await this.transport.readLog(bleId, logCursor)
       // A share gets an empty page if the whole log predates it.
@@ -89,7 +90,8 @@ export class SyncStore {
       if (nextCursor <= logCursor) {
         return
       }
-      await this.activity.storeLogPage(lock, page, { from: logCursor, to: nextCursor })
+      const cursor = { from: logCursor, to: nextCursor, credentialRevision }
+      await this.activity.storeLogPage(lock, page, cursor)
     }
   }
 }

@@ -1,7 +1,8 @@
 import type { LockModel } from "app/models/locks/LockModel"
 import type { PoolEntry } from "core/connections/poolRules"
+import { isShareExpired } from "core/sharing/shareExpiry"
 
-import type { ReceivedAdvertisement } from "./ScanStore"
+import type { ConnectTarget } from "./findConnectTarget"
 import type { SessionRequest } from "./SessionRequest"
 
 const MAX_ADVERTISEMENT_AGE_MS = 2_000
@@ -9,14 +10,17 @@ const MAX_ADVERTISEMENT_AGE_MS = 2_000
 /** Describes `lock` to the pool rules, or returns null if it has no claim to a slot. */
 export function createPoolEntry(
   lock: LockModel,
-  advertisement: ReceivedAdvertisement | undefined,
+  advertisement: ConnectTarget | undefined,
   request: SessionRequest | undefined,
   { nowMs, wallTimeMs }: { nowMs: number; wallTimeMs: number },
 ): PoolEntry | null {
   const { link, record } = lock
   const linkState = link.state
-  const mayAttempt = request ? request.hasNewAdvertisement : nowMs >= link.retryAtMs
-  if (linkState === "closed" && (!advertisement || (record.accessProblem && !mayAttempt))) {
+  // The lock checks a share's expiry against this phone's time too, so it would refuse.
+  const isExpired = isShareExpired(record.shareExpiresAt, wallTimeMs)
+  const mayAttempt = request ? request.hasNewAdvertisement : !isExpired && nowMs >= link.retryAtMs
+  const isRefused = isExpired || record.accessProblem !== null
+  if (linkState === "closed" && (!advertisement || (isRefused && !mayAttempt))) {
     return null
   }
   const advertisementAgeMs = advertisement ? nowMs - advertisement.receivedAtMs : Infinity

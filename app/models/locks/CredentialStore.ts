@@ -60,6 +60,7 @@ export class CredentialStore {
 
   /** The new credential may read a different part of the log, so the cursor restarts. */
   private applyNewAccess(lock: LockModel, stored: StoredCredential): void {
+    lock.credentialRevision += 1
     this.locks.report(lock, { ...stored.access, accessProblem: null, logCursor: 0 })
   }
 }

@@ -27,6 +27,8 @@ export class LockModel {
   /** Each field is observable separately. Change it through `LockStore`, which also stores it. */
   readonly record: Readonly<Lock>
   readonly link = new PoolLink()
+  /** Increments when the credential is replaced. Two shares can have the same `credentialId`. */
+  credentialRevision = 0
   /** When the lock expects to lock itself, in monotonic time. */
   private relockAtMs: number | null = null
 
@@ -52,14 +54,19 @@ export class LockModel {
   }
 
   get connection(): ConnectionState {
-    if (this.link.state !== "closed") {
-      return this.link.state === "open" ? "connected" : "connecting"
+    const { bluetooth, scan } = this.context
+    if (this.link.state === "open") {
+      return "connected"
     }
-    if (!this.context.bluetooth.isReady || this.accessProblem) {
+    // The retry of a refused credential is not shown, because it is expected to fail.
+    if (this.accessProblem) {
       return "disconnected"
     }
-    const isAdvertising = this.context.scan.signalsBySerial.has(this.record.serial)
-    return isAdvertising ? "disconnected" : "out_of_range"
+    if (this.link.state === "opening") {
+      return "connecting"
+    }
+    const isAbsent = bluetooth.isReady && !scan.isDelayed && !scan.signalsBySerial.has(this.serial)
+    return isAbsent ? "out_of_range" : "disconnected"
   }
 
   get accessProblem(): AccessProblem | null {

@@ -22,7 +22,7 @@ export const SignalRow = observer(function SignalRow({
 }: SignalRowProps): ReactElement {
   const { scan } = useAppStores()
   const signal = scan.signalsBySerial.get(serial)
-  const absence = scan.isScanning ? "out_of_range" : "disconnected"
+  const absence = scan.isScanning && !scan.isDelayed ? "out_of_range" : "disconnected"
   return (
     <ListRow
       icon="lock-key"
