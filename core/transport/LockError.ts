@@ -1,4 +1,4 @@
-import type { LogEntry } from "core/transport/lockTypes"
+import type { AccessLevel, LogEntry } from "core/transport/lockTypes"
 
 export type LockErrorCode =
   // Detected by the phone.
@@ -30,6 +30,10 @@ export type LockErrorCode =
 export interface LockErrorDetails {
   /** Time until the lock checks a PIN again. Set when a block is running or has just started. */
   retryAfterMs?: number
+  /** Set if `retryAfterMs` applies to this level only, and the lock still checks the other. */
+  blockedLevel?: AccessLevel
+  /** With `throttled`: the one level at which the lock did check the PIN, and found it wrong. */
+  rejectedLevel?: AccessLevel
   /** Admin PIN attempts left before the next block. */
   remainingAttemptCount?: number
   /** The log entry that the failed request produced. */

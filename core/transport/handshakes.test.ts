@@ -100,6 +100,17 @@ describe("writePin", () => {
     await failPinAttempts(harness, 1)
     await expectLockError(harness.startWritePin(adminPin), "throttled")
   })
+
+  test("names the rejected level and the blocked level when only one was checked", async () => {
+    const harness = new TransportHarness()
+    await failPinAttempts(harness, 2)
+    await waitForResult(harness.startWritePin(userPin))
+    await failPinAttempts(harness, 1)
+    await expectLockError(harness.startWritePin(WRONG_PIN), "throttled", {
+      rejectedLevel: "user",
+      blockedLevel: "admin",
+    })
+  })
 })
 
 describe("verifyAdminPin", () => {

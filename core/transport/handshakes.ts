@@ -30,6 +30,7 @@ export interface HandshakeContext {
 }
 
 interface PinAttempt {
+  level: AccessLevel
   outcome: "accepted" | "wrong" | "throttled"
   retryAfterMs?: number
 }
@@ -131,26 +132,31 @@ async function attemptPin(
     if (response.error !== "throttled") {
       throw new LockError(response.error, `The lock rejected the handshake with ${response.error}`)
     }
-    return { outcome: "throttled", retryAfterMs: response.retryAfterMs }
+    return { level, outcome: "throttled", retryAfterMs: response.retryAfterMs }
   }
   const proof = initiator.verifyReply(response)
   if (!proof) {
-    return { outcome: "wrong", retryAfterMs: response.retryAfterMs }
+    return { level, outcome: "wrong", retryAfterMs: response.retryAfterMs }
   }
   client.link.setKeys(proof.keys)
-  return { outcome: "accepted" }
+  return { level, outcome: "accepted" }
 }
 
 function createPinError(attempts: PinAttempt[]): LockError {
-  const throttledAttempts = attempts.filter(({ outcome }) => outcome === "throttled")
-  if (throttledAttempts.length > 0) {
+  const blocks = attempts.filter(
+    (attempt) => attempt.outcome === "throttled" || attempt.retryAfterMs !== undefined,
+  )
+  const retryAfterMs = min(blocks.map((block) => block.retryAfterMs))
+  const isEveryLevelBlocked = blocks.length === attempts.length
+  if (attempts.some(({ outcome }) => outcome === "throttled")) {
     return new LockError("throttled", "The lock did not check pin at every level", {
-      retryAfterMs: min(throttledAttempts.map(({ retryAfterMs }) => retryAfterMs)),
+      retryAfterMs,
+      blockedLevel: isEveryLevelBlocked ? undefined : blocks[0]?.level,
+      rejectedLevel: attempts.find(({ outcome }) => outcome === "wrong")?.level,
     })
   }
   // While one level is not blocked, the lock still checks the next PIN.
-  const delaysMs = attempts.map(({ retryAfterMs }) => retryAfterMs)
   return new LockError("pin_rejected", "pin is neither the user PIN nor the admin PIN", {
-    retryAfterMs: delaysMs.includes(undefined) ? undefined : min(delaysMs),
+    retryAfterMs: isEveryLevelBlocked ? retryAfterMs : undefined,
   })
 }

@@ -47,8 +47,24 @@ export const addLock = {
     hint: "The user or admin PIN, 4 to 8 digits.",
     rejected: "PIN rejected. Check it and try again.",
     throttled: "Too many wrong PINs. This one wasn't checked.",
-    waitTitle: "Try again in {{countdown}}",
-    waitMessage: "The lock pauses after three wrong PINs. The correct user PIN may work sooner.",
+    rejectedAs: {
+      user: "PIN rejected as the user PIN. It wasn't checked as the admin PIN.",
+      admin: "PIN rejected as the admin PIN. It wasn't checked as the user PIN.",
+    },
+    wait: {
+      both: {
+        title: "Try again in {{countdown}}",
+        message: "The lock pauses after three wrong PINs.",
+      },
+      user: {
+        title: "User PIN paused for {{countdown}}",
+        message: "Too many wrong PINs were tried. You can still enter the admin PIN.",
+      },
+      admin: {
+        title: "Admin PIN paused for {{countdown}}",
+        message: "Too many wrong PINs were tried. You can still enter the user PIN.",
+      },
+    },
     checking: "Checking PIN…",
   },
   pair: {

@@ -25,6 +25,12 @@ export interface AddLockInput {
   groupId: string | null
 }
 
+interface PairingAttempt {
+  serial: string
+  pin: string
+  signal: AbortSignal | undefined
+}
+
 interface Pairing {
   bleId: string
   credential: StoredCredential
@@ -44,39 +50,54 @@ export class PairingStore {
     private readonly adminSessions: AdminSessionStore,
   ) {}
 
-  async addLock({ serial, groupId, ...input }: AddLockInput): Promise<LockModel> {
+  /** If `signal` aborts before this settles, it rejects with `cancelled` and no lock is added. */
+  async addLock(
+    { serial, groupId, ...input }: AddLockInput,
+    signal?: AbortSignal,
+  ): Promise<LockModel> {
     const pin = parsePin(input.pin)
     const name = parseName(input.name, MAX_LOCK_NAME_LENGTH)
     this.locks.assertCanAdd([serial])
-    return this.pair(serial, pin, async ({ bleId, credential, session }) => {
-      const now = this.services.clock.getWallTimeMs()
-      const identity = { serial, model: session.model, name, groupId }
-      const record = {
-        ...createLockRecord(identity, credential.access, now),
-        ...getSessionFields(bleId, session, now),
-      }
-      await this.locks.add([{ record, credential }])
-      return this.locks.getById(record.id)
-    })
+    const lock = await this.pair(
+      { serial, pin, signal },
+      async ({ bleId, credential, session }) => {
+        const now = this.services.clock.getWallTimeMs()
+        const identity = { serial, model: session.model, name, groupId }
+        const record = {
+          ...createLockRecord(identity, credential.access, now),
+          ...getSessionFields(bleId, session, now),
+        }
+        await this.locks.add([{ record, credential }])
+        return this.locks.getById(record.id)
+      },
+    )
+    if (signal?.aborted) {
+      await this.locks.remove(lock)
+      throw new LockError("cancelled", `signal aborted while serial ${serial} was being stored`)
+    }
+    return lock
   }
 
-  /** Replaces a missing, refused or shared credential. The lock keeps its name and activity. */
-  async restoreAccess(lock: LockModel, pinText: string): Promise<void> {
-    await this.pair(lock.record.serial, parsePin(pinText), async ({ credential }) => {
+  /**
+   * Replaces a missing, refused or shared credential. The lock keeps its name and activity.
+   * `signal` cancels it until the lock has accepted the PIN.
+   */
+  async restoreAccess(lock: LockModel, pinText: string, signal?: AbortSignal): Promise<void> {
+    const attempt = { serial: lock.serial, pin: parsePin(pinText), signal }
+    await this.pair(attempt, async ({ credential }) => {
       await this.credentials.replaceCredential(lock, credential)
       return lock
     })
   }
 
   private async pair(
-    serial: string,
-    pin: string,
+    attempt: PairingAttempt,
     store: (pairing: Pairing) => Promise<LockModel>,
   ): Promise<LockModel> {
     const transport = this.services.lockTransport
     return this.pool.withReservedSlot(async () => {
-      const pairing = await this.writePin(serial, pin)
-      const stopTracking = this.trackStatus(serial, pairing)
+      const pairing = await this.writePin(attempt)
+      const stopTracking = this.trackStatus(attempt.serial, pairing)
       const lock = await store(pairing)
         .catch((error: unknown) => {
           transport.disconnect(pairing.bleId)
@@ -84,7 +105,7 @@ export class PairingStore {
         })
         .finally(stopTracking)
       if (lock.record.credentialLevel === "admin") {
-        this.adminSessions.openSession(lock, pin)
+        this.adminSessions.openSession(lock, attempt.pin)
       }
       this.sessions.adopt(lock, pairing.bleId, pairing.session)
       // A disconnection during the storage writes had no open link to apply to.
@@ -113,9 +134,9 @@ export class PairingStore {
     })
   }
 
-  private async writePin(serial: string, pin: string): Promise<Pairing> {
+  private async writePin({ serial, pin, signal }: PairingAttempt): Promise<Pairing> {
     const storedLock = this.locks.findBySerial(serial)
-    const bleId = storedLock?.link.bleId ?? this.scan.getAdvertisement(serial)?.bleId
+    const bleId = storedLock?.link.bleId ?? this.scan.getRecentBleId(serial)
     if (bleId === undefined) {
       throw new LockError("out_of_range", `serial ${serial} is not advertising`)
     }
@@ -124,7 +145,11 @@ export class PairingStore {
     }
     const options = { serial, pin, label: this.settings.userLabel }
     const transport = this.services.lockTransport
-    const { credential, level, session } = await transport.writePin(bleId, options)
+    const disconnect = (): void => transport.disconnect(bleId)
+    signal?.addEventListener("abort", disconnect)
+    const { credential, level, session } = await transport
+      .writePin(bleId, options)
+      .finally(() => signal?.removeEventListener("abort", disconnect))
     const access: LockAccess = {
       credentialId: transport.getCredentialId(credential),
       credentialLevel: level,

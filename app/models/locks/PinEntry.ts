@@ -1,21 +1,26 @@
 import { action, computed, makeObservable, observable } from "mobx"
 
-import { isLockError } from "core/transport/LockError"
+import { isLockError, type LockErrorDetails } from "core/transport/LockError"
+import type { AccessLevel } from "core/transport/lockTypes"
 import type { Clock } from "core/utils/Clock"
 
 /** The PIN field of a pairing form, and the wait that the lock reported for the last attempt. */
 export class PinEntry {
   text = ""
+  /** The only level that the wait applies to, or null if it applies to both. */
+  blockedLevel: AccessLevel | null = null
   /** Monotonic time. */
   private retryAtMs: number | null = null
+  private attemptController: AbortController | null = null
 
   constructor(private readonly time: Clock) {
-    makeObservable<this, "retryAtMs" | "setRetryDelay">(this, {
+    makeObservable<this, "retryAtMs" | "setBlock">(this, {
       text: observable,
+      blockedLevel: observable,
       retryAtMs: observable,
       retryInSeconds: computed,
       setText: action,
-      setRetryDelay: action,
+      setBlock: action,
     })
   }
 
@@ -31,19 +36,27 @@ export class PinEntry {
     this.text = text
   }
 
-  /** Calls `sendPin` with the text, and settles as it does. */
-  async submit<Result>(sendPin: (pin: string) => Promise<Result>): Promise<Result> {
+  /** Calls `sendPin` with the text, and settles as it does. `cancel` aborts `signal`. */
+  async submit<Result>(
+    sendPin: (pin: string, signal: AbortSignal) => Promise<Result>,
+  ): Promise<Result> {
+    this.attemptController = new AbortController()
     try {
-      return await sendPin(this.text)
+      return await sendPin(this.text, this.attemptController.signal)
     } catch (error) {
       if (isLockError(error, "pin_rejected", "throttled")) {
-        this.setRetryDelay(error.details.retryAfterMs ?? 0)
+        this.setBlock(error.details)
       }
       throw error
     }
   }
 
-  private setRetryDelay(delayMs: number): void {
-    this.retryAtMs = this.time.getMonotonicTimeMs() + delayMs
+  cancel(): void {
+    this.attemptController?.abort()
+  }
+
+  private setBlock({ retryAfterMs = 0, blockedLevel }: LockErrorDetails): void {
+    this.retryAtMs = this.time.getMonotonicTimeMs() + retryAfterMs
+    this.blockedLevel = blockedLevel ?? null
   }
 }

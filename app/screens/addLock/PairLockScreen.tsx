@@ -11,7 +11,6 @@ import { PushedScreen } from "app/components/layout/PushedScreen"
 import { BluetoothBanner } from "app/components/locks/BluetoothBanner"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
-import { PinEntry } from "app/models/locks/PinEntry"
 import type { RootScreenProps } from "app/navigators/routes"
 import { useAsyncAction } from "app/utils/useAsyncAction"
 
@@ -19,14 +18,15 @@ import { getFormErrors } from "./getFormErrors"
 import { PairingFooter } from "./PairingFooter"
 import { PinEntryField } from "./PinEntryField"
 import { SignalRow } from "./SignalRow"
+import { usePinEntry } from "./usePinEntry"
 
 export const PairLockScreen = observer(function PairLockScreen({
   navigation,
   route,
 }: RootScreenProps<"PairLock">): ReactElement {
   const { serial } = route.params
-  const { groups, pairing, time } = useAppStores()
-  const [pinEntry] = useState(() => new PinEntry(time))
+  const { groups, pairing } = useAppStores()
+  const pinEntry = usePinEntry()
   const [name, setName] = useState("")
   const [groupId, setGroupId] = useState<string | null>(null)
   const { run, isPending, error, clearError } = useAsyncAction()
@@ -42,7 +42,9 @@ export const PairLockScreen = observer(function PairLockScreen({
 
   function addLock(): void {
     run(async () => {
-      const lock = await pinEntry.submit((pin) => pairing.addLock({ serial, pin, name, groupId }))
+      const lock = await pinEntry.submit((pin, signal) =>
+        pairing.addLock({ serial, pin, name, groupId }, signal),
+      )
       showToast(translate("addLock.pair.done", { name: lock.record.name }))
       if (navigation.isFocused()) {
         navigation.popToTop()

@@ -23,6 +23,7 @@ export const PinEntryField = observer(function PinEntryField({
   onSubmit,
 }: PinEntryFieldProps): ReactElement {
   const countdown = formatCountdown(entry.retryInSeconds)
+  const waitKey = `addLock.pin.wait.${entry.blockedLevel ?? "both"}` as const
   return (
     <>
       <PinField
@@ -45,8 +46,8 @@ export const PinEntryField = observer(function PinEntryField({
         <Banner
           tone="neutral"
           icon="timer-fill"
-          title={translate("addLock.pin.waitTitle", { countdown })}
-          message={translate("addLock.pin.waitMessage")}
+          title={translate(`${waitKey}.title`, { countdown })}
+          message={translate(`${waitKey}.message`)}
         />
       )}
     </>

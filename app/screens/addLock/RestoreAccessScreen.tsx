@@ -1,5 +1,5 @@
 import { observer } from "mobx-react-lite"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 
 import { Card } from "app/components/base/Card"
 import { Section } from "app/components/base/Section"
@@ -9,7 +9,6 @@ import { PushedScreen } from "app/components/layout/PushedScreen"
 import { BluetoothBanner } from "app/components/locks/BluetoothBanner"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
-import { PinEntry } from "app/models/locks/PinEntry"
 import type { RootScreenProps } from "app/navigators/routes"
 import { useRouteLock } from "app/navigators/useRouteLock"
 import { useAsyncAction } from "app/utils/useAsyncAction"
@@ -18,21 +17,22 @@ import { getFormErrors } from "./getFormErrors"
 import { PairingFooter } from "./PairingFooter"
 import { PinEntryField } from "./PinEntryField"
 import { SignalRow } from "./SignalRow"
+import { usePinEntry } from "./usePinEntry"
 
 export const RestoreAccessScreen = observer(function RestoreAccessScreen({
   navigation,
   route,
 }: RootScreenProps<"RestoreAccess">): ReactElement {
-  const { pairing, time } = useAppStores()
+  const { pairing } = useAppStores()
   const lock = useRouteLock(route.params.lockId)
-  const [pinEntry] = useState(() => new PinEntry(time))
+  const pinEntry = usePinEntry()
   const { run, isPending, error, clearError } = useAsyncAction()
   const errors = getFormErrors(error)
   const { name, serial } = lock.record
 
   function restoreAccess(): void {
     run(async () => {
-      await pinEntry.submit((pin) => pairing.restoreAccess(lock, pin))
+      await pinEntry.submit((pin, signal) => pairing.restoreAccess(lock, pin, signal))
       showToast(translate("addLock.restore.done", { name }))
       if (navigation.isFocused()) {
         navigation.popTo("LockDetail", { lockId: lock.id })

@@ -131,6 +131,35 @@ describe("the form", () => {
     expect(screen.getByRole("button", { name: "Add lock" })).toBeEnabled()
   })
 
+  describe("with only the admin level blocked for an hour", () => {
+    beforeEach(() => {
+      const snapshot = lock.createSnapshot()
+      snapshot.memory.attemptCounts.admin = 12
+      lock.restoreSnapshot({ ...snapshot, blockedCounters: ["admin"] })
+    })
+
+    test("a wrong PIN is rejected as the user PIN", async () => {
+      await submitForm(WRONG_PIN)
+
+      expect(screen.getByText(/^PIN rejected as the user PIN/)).toBeOnTheScreen()
+    })
+
+    test("the wait names the admin PIN", async () => {
+      await submitForm(WRONG_PIN)
+
+      expect(screen.getByText(/^Admin PIN paused for 59:5\d$/)).toBeOnTheScreen()
+      expect(screen.queryByText(/^Try again in/)).not.toBeOnTheScreen()
+    })
+
+    test("the third wrong PIN shows the user level's shorter wait", async () => {
+      for (const pin of Array(3).fill(WRONG_PIN)) {
+        await submitForm(pin)
+      }
+
+      expect(screen.getByText(/^Try again in 0:5\d$/)).toBeOnTheScreen()
+    })
+  })
+
   test("a lock that has left says to move closer", async () => {
     site.radio.setInRange(lock.serial, false)
 
@@ -154,5 +183,18 @@ describe("the form", () => {
     await press("Back")
 
     expect(screen.getByText("Discard what you typed?")).toBeOnTheScreen()
+  })
+
+  test("discarding the form during the PIN check adds no lock", async () => {
+    typeText("PIN", lock.pins.user)
+    typeText("Name", "Side door")
+    await press("Add lock")
+
+    await press("Back")
+    await press("Discard")
+    await advanceAppTime(5_000)
+
+    expect(site.phone.credentialStorage.entries.size).toBe(0)
+    expect(screen.queryByText("Side door added")).not.toBeOnTheScreen()
   })
 })

@@ -19,7 +19,9 @@ export function getFormErrors(error: unknown): FormErrors {
     return { pin: translate("addLock.pin.rejected") }
   }
   if (isLockError(error, "throttled")) {
-    return { pin: translate("addLock.pin.throttled") }
+    const { rejectedLevel } = error.details
+    const textKey = rejectedLevel ? (`rejectedAs.${rejectedLevel}` as const) : "throttled"
+    return { pin: translate(`addLock.pin.${textKey}`) }
   }
   const message = getErrorMessage(error)
   switch (error instanceof InputError ? error.code : null) {
