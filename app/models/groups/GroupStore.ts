@@ -18,6 +18,8 @@ import type { Database } from "core/storage/Database"
 import { GROUPS_KEY } from "core/storage/storageKeys"
 import { parseName } from "core/validation/parseName"
 
+const groupListSchema = z.array(groupSchema)
+
 /** The group tree and which group each lock is in. A change applies only after it is stored. */
 export class GroupStore {
   all: readonly Group[] = []
@@ -49,7 +51,7 @@ export class GroupStore {
   }
 
   async load(): Promise<void> {
-    const stored = await this.database.read(GROUPS_KEY, z.array(groupSchema))
+    const stored = await this.database.read(GROUPS_KEY, groupListSchema)
     runInAction(() => (this.all = repairGroups(stored ?? [])))
   }
 
