@@ -88,7 +88,7 @@ test("the first page of 200 interleaved locks reads one lock per event", async (
 })
 
 test("the next page does not read a lock again", async () => {
-  addInterleavedLocks(20)
+  addInterleavedLocks(PAGE_SIZE)
   const { feed } = await startFeed()
   const readKeys = trackActivityReads()
 

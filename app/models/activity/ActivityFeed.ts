@@ -24,8 +24,11 @@ import type { Unsubscribe } from "core/utils/Emitter"
 import { type ActivityFilter, selectLocks } from "./activityFilter"
 import { EventCache } from "./EventCache"
 
-/** A page reads at most this many locks, unless a date filter excludes their newest events. */
-export const PAGE_SIZE = 30
+/**
+ * About one screen of rows, because each event can cost the read of another lock's whole activity.
+ * A page reads at most this many locks, unless a date filter excludes their newest events.
+ */
+export const PAGE_SIZE = 12
 
 export type EmptyReason = "no_activity" | "no_match" | "unreadable"
 
