@@ -1,8 +1,8 @@
-import sum from "lodash/sum"
+import sumBy from "lodash/sumBy"
 
 import type { LockModel } from "app/models/locks/LockModel"
 import type { Group } from "core/groups/group"
-import { getChildGroups, getDescendantIds, listGroupsDepthFirst } from "core/groups/groupTree"
+import { getChildGroups } from "core/groups/groupTree"
 
 interface RowPosition {
   /** The id of the row's group or lock. */
@@ -34,24 +34,26 @@ export function listOutlineRows(
   groups: readonly Group[],
   getLocks: (groupId: string | null) => LockModel[],
 ): OutlineRow[] {
-  const nodes = [...listGroupsDepthFirst(groups), { group: null, depth: 1 }]
-  return nodes.flatMap(({ group, depth }) => {
+  function listSubtreeRows(group: Group | null, depth: number): [HeadingRow, ...OutlineRow[]] {
     const locks = getLocks(group?.id ?? null)
-    const descendantIds = group ? getDescendantIds(groups, group.id) : []
+    const subgroups = group ? getChildGroups(groups, group.id) : []
+    const subtrees = subgroups.map((subgroup) => listSubtreeRows(subgroup, depth + 1))
     const heading: HeadingRow = {
       kind: "heading",
       key: group?.id ?? "ungrouped",
       depth,
       isLast: locks.length === 0,
       group,
-      lockCount: locks.length + sum(descendantIds.map((id) => getLocks(id).length)),
-      subgroupCount: group ? getChildGroups(groups, group.id).length : 0,
+      lockCount: locks.length + sumBy(subtrees, ([subheading]) => subheading.lockCount),
+      subgroupCount: subgroups.length,
     }
     const lockRows = locks.map((lock, index): LockRow => {
       return { kind: "lock", key: lock.id, depth, isLast: index === locks.length - 1, lock }
     })
-    return [heading, ...lockRows]
-  })
+    return [heading, ...lockRows, ...subtrees.flat()]
+  }
+
+  return [...getChildGroups(groups, null), null].flatMap((group) => listSubtreeRows(group, 1))
 }
 
 /**
