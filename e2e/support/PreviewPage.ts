@@ -44,7 +44,7 @@ export class PreviewPage {
   }
 
   async open(scenarioName: ScenarioName = "sample") {
-    await this.page.goto(`/?scenario=${scenarioName}`)
+    await this.page.goto(`/?scenario=${scenarioName}${process.env.LARGE_TEXT ? "&text=large" : ""}`)
     await this.waitForLaunch()
   }
 

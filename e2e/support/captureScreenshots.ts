@@ -1,7 +1,6 @@
 import { expect, type Page } from "@playwright/test"
 
 import { findViolations } from "./accessibility"
-import { LARGE_TEXT_STYLE } from "./largeText"
 import { waitForRender } from "./waitForRender"
 
 const VIEWPORTS = [
@@ -9,20 +8,16 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
 ]
 const HIDE_SIMULATOR_STYLE = ".panel-toggle, .system-backdrop { display: none !important }"
-const { directory, colorSchemes, textStyle } = process.env.LARGE_TEXT
-  ? ({
-      directory: "screenshots/large-text",
-      colorSchemes: ["light"],
-      textStyle: LARGE_TEXT_STYLE,
-    } as const)
-  : ({ directory: "screenshots", colorSchemes: ["light", "dark"], textStyle: "" } as const)
+const { directory, colorSchemes } = process.env.LARGE_TEXT
+  ? ({ directory: "screenshots/large-text", colorSchemes: ["light"] } as const)
+  : ({ directory: "screenshots", colorSchemes: ["light", "dark"] } as const)
 /** Reanimated animates in JavaScript, which Playwright can neither detect nor fast-forward. */
 const ANIMATION_DURATION_MS = 500
 
 /** Writes `name`-<scheme>-<width>.png, then restores the viewport and light scheme. */
 export async function captureScreenshots(page: Page, name: string) {
   const initialViewport = page.viewportSize()!
-  const style = await page.addStyleTag({ content: HIDE_SIMULATOR_STYLE + textStyle })
+  const style = await page.addStyleTag({ content: HIDE_SIMULATOR_STYLE })
   const variantsByViolation: Record<string, string[]> = {}
   for (const viewport of VIEWPORTS) {
     await resizeViewport(page, viewport)

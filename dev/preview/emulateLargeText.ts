@@ -1,10 +1,11 @@
 import range from "lodash/range"
+import { Dimensions } from "react-native"
 
 import { maxFontScales, type TextPreset, typography } from "app/theme/typography"
 
 const MAX_TEXT_SIZE_PX = 64
 
-function selectPreset(preset: TextPreset) {
+function selectPreset(preset: TextPreset): string {
   return `[style*="font-size: ${typography[preset].fontSize}px"]`
 }
 
@@ -19,14 +20,25 @@ const scaleRules = range(1, MAX_TEXT_SIZE_PX + 1).flatMap((sizePx) =>
   ),
 )
 
-/**
- * Emulates the phone's 200% text size. react-native-web drops `maxFontSizeMultiplier`, so the
- * rules apply `maxFontScales` to titles, headers and tabs.
- */
-export const LARGE_TEXT_STYLE = `
+/** react-native-web drops `maxFontSizeMultiplier`, so these rules apply `maxFontScales`. */
+const LARGE_TEXT_STYLE = `
   main { --text-scale: ${maxFontScales.body} }
   main ${selectPreset("title")} { --text-scale: ${maxFontScales.title} }
   main :is(${BAR_SELECTORS.join(", ")}) { --text-scale: ${maxFontScales.bar} }
   main input, main textarea { font-size: ${typography.body.fontSize * maxFontScales.body}px !important }
   ${scaleRules.join("\n")}
 `
+
+/** react-native-web resets `fontScale` to 1 at every resize. */
+function overrideFontScale(): void {
+  Dimensions.get("window").fontScale = maxFontScales.body
+}
+
+/** Emulates the phone's 200% text size. Call it before the first render. */
+export function emulateLargeText(): void {
+  const style = document.createElement("style")
+  style.textContent = LARGE_TEXT_STYLE
+  document.head.append(style)
+  overrideFontScale()
+  Dimensions.addEventListener("change", overrideFontScale)
+}
