@@ -1,10 +1,12 @@
 import { TabBarLayoutContext } from "@react-navigation/bottom-tabs"
 import { type ReactElement, type ReactNode, useContext } from "react"
-import { KeyboardAvoidingView, ScrollView, View } from "react-native"
+import { KeyboardAvoidingView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { spacing } from "app/theme/spacing"
 import { createThemedStyles } from "app/theme/theme"
+
+import { ScreenScrollView } from "./ScreenScrollView"
 
 interface ScreenProps {
   /** `scroll` pads and spaces its children. `fixed` does neither, and holds a virtualized list. */
@@ -36,13 +38,7 @@ export function Screen({ preset = "scroll", header, footer, children }: ScreenPr
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         {preset === "scroll" ? (
-          <ScrollView
-            focusable
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <ScreenScrollView hasFooter={Boolean(footer)}>{children}</ScreenScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
@@ -55,12 +51,5 @@ export function Screen({ preset = "scroll", header, footer, children }: ScreenPr
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xl,
-  },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }))

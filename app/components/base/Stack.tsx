@@ -1,9 +1,10 @@
-import type { ReactElement } from "react"
+import type { ReactElement, Ref } from "react"
 import { type FlexStyle, View, type ViewProps } from "react-native"
 
 import { spacing, type SpacingName } from "app/theme/spacing"
 
 export interface StackProps extends ViewProps {
+  ref?: Ref<View>
   gap?: SpacingName
   padding?: SpacingName
   paddingX?: SpacingName

@@ -10,6 +10,7 @@ import { Input, type InputProps } from "./Input"
 import { Row } from "./Row"
 import { Stack } from "./Stack"
 import { Text } from "./Text"
+import { useVisibleField } from "./useVisibleField"
 
 export interface TextFieldProps extends InputProps {
   label: string
@@ -34,9 +35,10 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles()
   const [isFocused, setIsFocused] = useState(false)
+  const fieldRef = useVisibleField(isFocused, error)
   useAnnouncement(error)
   return (
-    <Stack gap="sm">
+    <Stack ref={fieldRef} gap="sm">
       <Text preset="captionStrong" color="textSecondary" style={styles.caption}>
         {label}
       </Text>
