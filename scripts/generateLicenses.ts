@@ -1,9 +1,13 @@
-/** Collects the licences that the app shows. Run it after changing the runtime dependencies. */
+// Collects the licences that the app shows. It reads the source maps that `npm run bundle` writes.
 import { readdirSync, readFileSync, writeFileSync } from "node:fs"
 
+import sortBy from "lodash/sortBy"
+import uniqBy from "lodash/uniqBy"
 import { z } from "zod"
 
 const OUTPUT_PATH = "assets/licenses/licenses.json"
+const SOURCE_MAP_PATHS = ["build/android/index.bundle.map", "build/ios/index.bundle.map"]
+const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/((?:@[^/]+\/)?[^/]+)/
 
 interface LicenseSource {
   name: string
@@ -21,8 +25,27 @@ function readJson<Data>(path: string, schema: z.ZodType<Data>): Data {
   return schema.parse(JSON.parse(readFileSync(path, "utf8")))
 }
 
-function getPackageSource(name: string): LicenseSource {
-  const directory = `node_modules/${name}`
+interface Package {
+  name: string
+  directory: string
+}
+
+function listDirectPackages(): Package[] {
+  const schema = z.object({ dependencies: z.record(z.string(), z.string()) })
+  const names = Object.keys(readJson("package.json", schema).dependencies)
+  return names.map((name) => ({ name, directory: `node_modules/${name}` }))
+}
+
+/** Returns one entry for each of the bundle's files that belongs to a package. */
+function listBundledPackages(sourceMapPath: string): Package[] {
+  const { sources } = readJson(sourceMapPath, z.object({ sources: z.array(z.string()) }))
+  return sources.flatMap((source) => {
+    const [directory, name] = PACKAGE_DIRECTORY_PATTERN.exec(source) ?? []
+    return directory && name ? { name, directory } : []
+  })
+}
+
+function getPackageSource({ name, directory }: Package): LicenseSource {
   const { license } = readJson(`${directory}/package.json`, z.object({ license: z.string() }))
   const fileName = readdirSync(directory).find((entry) => /^licen[cs]e/i.test(entry))
   return { name, license, textPath: fileName && `${directory}/${fileName}` }
@@ -37,9 +60,9 @@ function readParagraphs(textPath: string): string[] {
     .filter((paragraph) => paragraph !== "")
 }
 
-const manifestSchema = z.object({ dependencies: z.record(z.string(), z.string()) })
-const packageNames = Object.keys(readJson("package.json", manifestSchema).dependencies)
-const texts = [...ASSET_SOURCES, ...packageNames.map(getPackageSource)].map(
+const packages = [...listDirectPackages(), ...SOURCE_MAP_PATHS.flatMap(listBundledPackages)]
+const packageSources = uniqBy(packages, "name").map(getPackageSource)
+const texts = [...ASSET_SOURCES, ...sortBy(packageSources, "name")].map(
   ({ textPath, ...work }) => ({ work, paragraphs: textPath ? readParagraphs(textPath) : [] }),
 )
 

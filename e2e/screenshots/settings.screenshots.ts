@@ -14,7 +14,7 @@ test("settings and licences", async ({ preview, capture }) => {
   await app.getByRole("button", { name: "Licences" }).click()
   await capture("settings-licenses")
 
-  await app.getByRole("button", { name: /^mobx,/ }).click()
+  await app.getByRole("button", { name: /^Phosphor Icons,/ }).click()
   await capture("settings-license-text")
 })
 

@@ -32,6 +32,7 @@ export function SectionedCardList<Item>({
 }: SectionedCardListProps<Item>): ReactElement {
   return (
     <FlashList
+      tabIndex={0}
       data={sections.filter(({ items }) => items.length > 0).flatMap(createEntries)}
       keyExtractor={(entry) => (entry.type === "heading" ? entry.title : getKey(entry.item))}
       getItemType={(entry) => entry.type}

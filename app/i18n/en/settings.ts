@@ -43,7 +43,7 @@ export const settings = {
   },
   licenses: {
     title: "Licences",
-    introduction: "Lock Control is built with this open-source work.",
+    heading: "Open-source work in Lock Control",
     noText: "This package names its licence and comes without a copy of the text.",
   },
 } as const
