@@ -5,18 +5,16 @@ const OUTPUT_PATH = "app/components/base/iconPaths.json"
 
 /** Phosphor icon names. A `-fill` or `-bold` suffix selects that weight. */
 const ICON_NAMES = `
-  arrow-clockwise arrow-down arrow-elbow-down-right arrow-right arrow-square-out arrow-up
-  arrows-down-up battery-warning battery-warning-fill bluetooth bluetooth-bold bluetooth-slash
-  calendar-blank caret-down caret-left caret-right caret-up cell-signal-full cell-signal-high
-  cell-signal-low cell-signal-medium cell-signal-slash chart-bar check check-bold check-circle
-  check-circle-fill circle clipboard-text clock clock-counter-clockwise
-  clock-counter-clockwise-fill copy cpu cpu-fill device-mobile dots-six-vertical dots-three-bold
-  download-simple envelope-simple export eye eye-slash file-text fingerprint folder folder-fill
-  folder-open folder-plus funnel gear gear-fill hourglass info info-fill key key-fill link
-  list-checks lock-key lock-key-fill lock-key-open magnifying-glass minus minus-circle password
+  arrow-clockwise arrow-down arrow-elbow-down-right arrow-right arrow-up battery-warning
+  battery-warning-fill bluetooth bluetooth-bold bluetooth-slash calendar-blank caret-down
+  caret-left caret-right check-bold check-circle-fill circle clipboard-text clock
+  clock-counter-clockwise clock-counter-clockwise-fill cpu cpu-fill device-mobile
+  dots-six-vertical dots-three-bold envelope-simple export eye eye-slash file-text fingerprint
+  folder folder-fill folder-open folder-plus gear gear-fill hourglass info info-fill key key-fill
+  link list-checks lock-key lock-key-fill magnifying-glass minus minus-circle password
   password-fill pencil-simple plus prohibit qr-code share-network share-network-fill shield-check
-  shield-check-fill sliders-horizontal sliders-horizontal-fill stop-circle timer timer-fill trash
-  user user-fill users van warning warning-circle warning-circle-fill warning-fill x x-circle-fill
+  shield-check-fill sliders-horizontal timer timer-fill trash user user-fill users
+  warning-circle-fill warning-fill x x-circle-fill
 `
   .trim()
   .split(/\s+/)

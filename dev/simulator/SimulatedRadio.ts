@@ -60,10 +60,6 @@ export class SimulatedRadio {
     this.getChannel(serial).rssi = rssi
   }
 
-  getResponseDelay(serial: string): number {
-    return this.getChannel(serial).delaysMs.to_phone
-  }
-
   /** Delays each packet that the lock sends from now on, handshakes included. */
   setResponseDelay(serial: string, delayMs: number): void {
     this.getChannel(serial).delaysMs.to_phone = delayMs

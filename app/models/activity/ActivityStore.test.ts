@@ -3,7 +3,6 @@ import fc from "fast-check"
 import { getActivityKey, getLockKey } from "core/storage/storageKeys"
 import { seedLock, seedSettings } from "dev/fixtures/seedPhone"
 import { corruptActivity, createLogEntries } from "test/builders/activity"
-import { setStorageLatency } from "test/faults/setStorageLatency"
 import { launchStores } from "test/launchStores"
 import { importShare, issueShare } from "test/steps/sharing"
 import { TestSite } from "test/TestSite"
@@ -152,7 +151,7 @@ test("a share imported during the first log read gets the older entries too", as
   const crew = await launchStores(crewPhone)
   await importShare(crew, newerShare.url)
   await waitUntil(() => crew.getModel(lock).link.isSyncing)
-  setStorageLatency(crewPhone.credentialStorage, 1_000)
+  crewPhone.credentialStorage.faults.latencyMs = 1_000
 
   await waitForResult(importShare(crew, olderShare.url))
   await advanceTime(10_000)

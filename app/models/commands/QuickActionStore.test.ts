@@ -1,7 +1,6 @@
 import { autorun } from "mobx"
 
 import type { SimulatedLock } from "dev/simulator/SimulatedLock"
-import { setStorageLatency } from "test/faults/setStorageLatency"
 import { launchStores, type RunningApp } from "test/launchStores"
 import { TestSite } from "test/TestSite"
 import { advanceTime, waitForResult, waitUntil } from "test/time"
@@ -143,8 +142,8 @@ test("20 locks succeed with slow connects, sparse advertisements and slow storag
   site = new TestSite({ connectDurationMs: 3_000, advertisingIntervalMs: 2_500 })
   const locks = site.addPairedLocks(20)
   const app = await launchStores(site.phone)
-  setStorageLatency(site.phone.keyValueStorage, 100)
-  setStorageLatency(site.phone.credentialStorage, 400)
+  site.phone.keyValueStorage.faults.latencyMs = 100
+  site.phone.credentialStorage.faults.latencyMs = 400
 
   await waitForResult(unlockLocks(app, locks))
 

@@ -5,7 +5,6 @@ import { getLockKey, isLockKey } from "core/storage/storageKeys"
 import { FakeCredentialStorage } from "dev/fakes/FakeCredentialStorage"
 import { FakeKeyValueStorage } from "dev/fakes/FakeKeyValueStorage"
 import { seedGroups } from "dev/fixtures/seedPhone"
-import { setStorageLatency } from "test/faults/setStorageLatency"
 import { launchStores } from "test/launchStores"
 import { TestSite } from "test/TestSite"
 import { advanceTime, waitForResult, waitUntil } from "test/time"
@@ -297,7 +296,7 @@ test("a state reported while the new credential is being stored is shown at once
   const lock = site.addPairedLock()
   const app = await launchStores(site.phone)
   await app.waitUntilConnected(lock)
-  setStorageLatency(site.phone.credentialStorage, 5_000)
+  site.phone.credentialStorage.faults.latencyMs = 5_000
   const restoration = app.pairing.restoreAccess(app.getModel(lock), lock.pins.user)
   await advanceTime(2_000)
 

@@ -1,4 +1,3 @@
-import { setStorageLatency } from "test/faults/setStorageLatency"
 import { launchStores } from "test/launchStores"
 import { TestSite } from "test/TestSite"
 import { advanceTime, waitForResult, waitUntil } from "test/time"
@@ -29,7 +28,7 @@ describe.each([
     lock = site.addLock()
     app = await launchStores(site.phone)
     await waitUntil(() => app.scan.signalsBySerial.has(lock.serial))
-    setStorageLatency(site.phone.keyValueStorage, 200)
+    site.phone.keyValueStorage.faults.latencyMs = 200
     const input = { serial: lock.serial, pin: lock.pins.admin, name: "Side door", groupId: null }
     error = await abortWhen(() => hasStarted(lock), app.pairing.addLock(input, controller.signal))
   })
