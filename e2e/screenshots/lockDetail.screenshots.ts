@@ -42,6 +42,7 @@ test("low battery and Bluetooth off", async ({ preview, capture }) => {
 
 test("menu and removal", async ({ preview, capture }) => {
   await preview.open()
+  await preview.app.getByRole("searchbox", { name: "Search locks" }).fill("Yard")
   await openLockDetail(preview, "Yard gate")
   await pressButton(preview, "More options")
   await capture("lock-detail-menu")
@@ -66,7 +67,7 @@ test("removal with a live share", async ({ preview, capture }) => {
   await openLockDetail(preview, "Side door")
   await pressButton(preview, "More options")
   await pressButton(preview, "Remove lock")
-  await expect(preview.app.getByText("1 share still works")).toBeVisible()
+  await expect(preview.app.getByText("1 share may still work")).toBeVisible()
   await capture("lock-detail-remove-shared")
 })
 

@@ -62,7 +62,7 @@ export const lockDetail = {
     title: "Remove {{name}}?",
     message:
       "This deletes the lock's key and activity from this phone. To use it again, you'll need its PIN or a share.",
-    activeSharesTitle: { one: "1 share still works", other: "{{count}} shares still work" },
+    activeSharesTitle: { one: "1 share may still work", other: "{{count}} shares may still work" },
     activeSharesMessage:
       "Removing the lock doesn't end a share. Revoke it first, or you'll need the admin PIN to do so.",
     pendingTitle: {

@@ -185,7 +185,7 @@ describe("removal", () => {
 
     await openRemoveSheet()
 
-    expect(screen.getByText("1 share still works")).toBeOnTheScreen()
+    expect(screen.getByText("1 share may still work")).toBeOnTheScreen()
     expect(screen.getByText("1 revocation hasn't reached the lock")).toBeOnTheScreen()
   })
 })

@@ -1,7 +1,7 @@
 export const issuedShares = {
   title: "Shares I issued",
   emptyTitle: "No shares yet",
-  emptyMessage: "Share a lock or a group, and it appears here. You can revoke it from anywhere.",
+  emptyMessage: "Share a lock or a group, and it appears here. Come back here to revoke it.",
   goToLocks: "Go to locks",
   liveShares: "Current · {{count}}",
   endedShares: "Ended · {{count}}",
