@@ -79,6 +79,25 @@ test("PIN errors", async ({ preview, capture }) => {
   await capture("pair-lock-throttled")
 })
 
+test("only the admin PIN is paused", async ({ preview, capture }) => {
+  await openForm(preview)
+  for (const pin of [WRONG_PIN, WRONG_PIN, userPin]) {
+    await submitForm(preview, pin)
+  }
+  await pressButton(preview, "More options")
+  await pressButton(preview, "Remove lock")
+  await expect(preview.app.getByText("Remove Tool chest?")).toBeVisible()
+  await preview.app.getByRole("button", { name: "Remove lock" }).last().click()
+  await pressButton(preview, "Add a lock")
+  await pressButton(preview, new RegExp(`^DLC-${serial}`))
+  for (const pin of [WRONG_PIN, WRONG_PIN]) {
+    await submitForm(preview, pin)
+  }
+
+  await expect(preview.app.getByText("PIN rejected as the user PIN")).toBeVisible()
+  await capture("pair-lock-admin-paused")
+})
+
 test("lock out of range", async ({ preview, capture }) => {
   await openForm(preview)
   await preview.setLock(`DLC-${serial}`, { "In range": false })

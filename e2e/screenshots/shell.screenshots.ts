@@ -1,3 +1,4 @@
+import { openTab } from "../support/commonSteps"
 import { expect, test } from "../support/fixtures"
 
 test("launch failure", async ({ preview, capture, allowConsoleMessage }) => {
@@ -8,6 +9,16 @@ test("launch failure", async ({ preview, capture, allowConsoleMessage }) => {
 
   await expect(preview.app.getByText("Couldn't open your locks")).toBeVisible()
   await capture("shell-launch-failure")
+})
+
+test("a rendering error", async ({ page, preview, capture, allowConsoleMessage }) => {
+  allowConsoleMessage(/Intl.DateTimeFormat/)
+  await preview.open()
+  await page.evaluate(() => Object.assign(Intl, { DateTimeFormat: undefined }))
+  await openTab(preview, "Activity")
+
+  await expect(preview.app.getByText("Something went wrong")).toBeVisible()
+  await capture("shell-crash")
 })
 
 test("unreadable data", async ({ preview, capture }) => {
