@@ -21,7 +21,7 @@ export function ExportProgress({ percent, onStop }: ExportProgressProps): ReactE
   return (
     <Row gap="lg" style={{ minHeight: sizes.control }}>
       <Stack isFlexible gap="sm">
-        <Row justify="space-between">
+        <Row justify="space-between" canWrap>
           <Text preset="label">{label}</Text>
           <Text preset="label" color="textSecondary" isTabular>
             {translate("status.percent", { percent })}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native"
 import type { ColorName } from "app/theme/colors"
 import { radii, sizes, spacing } from "app/theme/spacing"
 import { useTheme } from "app/theme/theme"
+import { useIsLargeText } from "app/theme/useIsLargeText"
 
 import { Icon } from "./Icon"
 import type { IconName } from "./icons"
@@ -36,7 +37,7 @@ interface ButtonProps {
   icon?: IconName
   /** The size for rows and headers. */
   isCompact?: boolean
-  /** Shares the width of a `Row` with its siblings. */
+  /** Shares the width of a `Row` with its siblings. With large text, a `canWrap` row can wrap. */
   isFlexible?: boolean
   isLoading?: boolean
   isDisabled?: boolean
@@ -67,6 +68,7 @@ export function Button({
   accessibilityLabel = label,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme()
+  const isLargeText = useIsLargeText()
   const { content, fill, border } = getButtonColors(preset, isCompact, isDisabled)
   const isLabelHidden = isLoading && isCompact
   return (
@@ -78,7 +80,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
-        isFlexible && styles.flexible,
+        isFlexible && (isLargeText ? styles.labelWidth : styles.equalWidth),
         fill ? { backgroundColor: colors[fill] } : styles.plain,
         border && [styles.bordered, { borderColor: colors[border] }],
       ]}
@@ -88,7 +90,9 @@ export function Button({
           <Spinner color={content} />
         </View>
       )}
-      {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 22} color={content} />}
+      {icon && !isLoading && !isLargeText && (
+        <Icon name={icon} size={isCompact ? 18 : 22} color={content} />
+      )}
       <Text
         preset={isCompact ? "labelStrong" : "headline"}
         color={content}
@@ -119,7 +123,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   plain: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
-  flexible: { flex: 1, alignSelf: "stretch" },
+  equalWidth: { flex: 1, alignSelf: "stretch" },
+  labelWidth: { flexGrow: 1, flexShrink: 1, alignSelf: "stretch" },
   bordered: { borderWidth: 1 },
   overlay: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
   hidden: { opacity: 0 },

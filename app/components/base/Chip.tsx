@@ -17,6 +17,8 @@ interface ChipProps {
   isSelected?: boolean
   /** Marks a chip that opens a picker. */
   hasCaret?: boolean
+  /** Fills the width of its parent, and centres the label. */
+  isStretched?: boolean
   /** Truncates a longer label. */
   maxLabelWidth?: number
   accessibilityLabel?: string
@@ -26,6 +28,7 @@ export function Chip({
   label,
   onPress,
   hasCaret,
+  isStretched,
   maxLabelWidth,
   role = hasCaret ? "button" : "checkbox",
   icon,
@@ -44,7 +47,7 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isStretched && styles.stretched, isSelected && styles.selected]}>
         {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
         <Text preset="label" color={color} numberOfLines={1} style={{ maxWidth: maxLabelWidth }}>
           {label}
@@ -56,7 +59,7 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { justifyContent: "center" },
+  target: { justifyContent: "center", paddingVertical: spacing.xxs },
   chip: {
     flexDirection: "row",
     alignItems: "center",
@@ -68,5 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.card,
   },
+  stretched: { justifyContent: "center", paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 }))

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet } from "react-native"
 
+import { useIsLargeText } from "app/theme/useIsLargeText"
+
 import { Stack } from "./Stack"
 import { Text } from "./Text"
 
@@ -19,10 +21,11 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const isLargeText = useIsLargeText()
   return (
-    <Stack gap="xl" paddingX="lg" paddingY="xl" justify="center" style={styles.container}>
-      <Stack align="center">{illustration}</Stack>
-      <Stack gap="sm">
+    <Stack gap="xl" paddingY="xl" justify="center" style={styles.container}>
+      {!isLargeText && <Stack align="center">{illustration}</Stack>}
+      <Stack gap="sm" paddingX={isLargeText ? "none" : "lg"}>
         <Text role="heading" preset="title" align="center">
           {title}
         </Text>

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   side: { flexGrow: 1, flexBasis: 0, flexDirection: "row", minWidth: sizes.touchTarget },
-  title: { flexShrink: 1, paddingHorizontal: spacing.xs },
+  title: { flexShrink: 1, padding: spacing.xs },
   action: { justifyContent: "flex-end" },
 })

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native"
 
 import type { ColorName, Tone } from "app/theme/colors"
 import { sizes, spacing } from "app/theme/spacing"
+import { useIsLargeText } from "app/theme/useIsLargeText"
 
 import { Icon } from "./Icon"
 import type { IconName } from "./icons"
@@ -14,6 +15,7 @@ export interface RowContentProps {
   subtitle?: string
   value?: string
   valueColor?: ColorName
+  /** Omitted with large text, which needs the width. */
   icon?: IconName
   /** Draws `icon` on a tile of this tone and emphasizes the title. */
   tone?: Tone
@@ -51,6 +53,17 @@ export function RowContent({
   children,
 }: RowContentProps & { children?: ReactNode }): ReactElement {
   const color = isDestructive ? "error" : "text"
+  const isLargeText = useIsLargeText()
+
+  function renderIcon(): ReactNode {
+    if (!icon || isLargeText) return null
+    return tone ? (
+      <IconTile icon={icon} tone={tone} />
+    ) : (
+      <Icon name={icon} size={22} color={color} />
+    )
+  }
+
   return (
     <View
       style={[
@@ -60,13 +73,7 @@ export function RowContent({
         { marginLeft: indentLevel * spacing.xl },
       ]}
     >
-      {leading ??
-        (icon &&
-          (tone ? (
-            <IconTile icon={icon} tone={tone} />
-          ) : (
-            <Icon name={icon} size={22} color={color} />
-          )))}
+      {leading ?? renderIcon()}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text preset={tone ? "bodyStrong" : "body"} color={color}>

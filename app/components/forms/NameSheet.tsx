@@ -76,7 +76,7 @@ function NameForm({
         }}
         onSubmitEditing={saveName}
       />
-      <Row gap="sm">
+      <Row canWrap>
         <Button
           isFlexible
           preset="secondary"

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react"
-import { StyleSheet } from "react-native"
+import { StyleSheet, View } from "react-native"
 
 import { Chip } from "app/components/base/Chip"
 import { Row } from "app/components/base/Row"
+import { useIsLargeText } from "app/theme/useIsLargeText"
 
 interface RadioChipsProps<Value> {
   accessibilityLabel: string
@@ -12,7 +13,7 @@ interface RadioChipsProps<Value> {
   onChange: (option: Value) => void
 }
 
-/** One choice among a few short options. They wrap, so that all stay visible. */
+/** One choice among a few short options, in equal columns so that choosing moves none of them. */
 export function RadioChips<Value>({
   accessibilityLabel,
   options,
@@ -20,20 +21,28 @@ export function RadioChips<Value>({
   formatOption,
   onChange,
 }: RadioChipsProps<Value>): ReactElement {
+  const isLargeText = useIsLargeText()
+  const hasThreeColumns = options.length % 3 === 0 && !isLargeText
   return (
     <Row role="radiogroup" aria-label={accessibilityLabel} canWrap style={styles.chips}>
       {options.map((option) => (
-        <Chip
-          key={String(option)}
-          role="radio"
-          label={formatOption(option)}
-          isSelected={option === value}
-          onPress={() => onChange(option)}
-        />
+        <View key={String(option)} style={hasThreeColumns ? styles.third : styles.half}>
+          <Chip
+            role="radio"
+            isStretched
+            label={formatOption(option)}
+            isSelected={option === value}
+            onPress={() => onChange(option)}
+          />
+        </View>
       ))}
     </Row>
   )
 }
 
-// Each chip's touch target already separates the lines.
-const styles = StyleSheet.create({ chips: { rowGap: 0 } })
+const styles = StyleSheet.create({
+  // Each chip's touch target already separates the lines.
+  chips: { rowGap: 0 },
+  half: { flexGrow: 1, flexBasis: "40%" },
+  third: { flexGrow: 1, flexBasis: "30%" },
+})

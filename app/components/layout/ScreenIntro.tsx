@@ -5,6 +5,7 @@ import { IconTile } from "app/components/base/IconTile"
 import { Stack } from "app/components/base/Stack"
 import { Text } from "app/components/base/Text"
 import type { Tone } from "app/theme/colors"
+import { useIsLargeText } from "app/theme/useIsLargeText"
 
 interface ScreenIntroProps {
   icon: IconName
@@ -20,9 +21,10 @@ export function ScreenIntro({
   title,
   message,
 }: ScreenIntroProps): ReactElement {
+  const isLargeText = useIsLargeText()
   return (
     <Stack gap="md" paddingX="lg" paddingY="sm" align="center">
-      <IconTile icon={icon} tone={tone} shape="circle" size={72} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} shape="circle" size={72} />}
       <Stack gap="xs">
         <Text role="heading" preset="title" align="center" isTabular>
           {title}

@@ -11,6 +11,7 @@ import { Text } from "app/components/base/Text"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import type { NearbyLockList } from "app/models/locks/NearbyLockList"
+import { useIsLargeText } from "app/theme/useIsLargeText"
 import { MAX_LOCK_COUNT } from "core/locks/lock"
 
 import { ScanPulse } from "./ScanPulse"
@@ -28,6 +29,7 @@ export const ScanHeader = observer(function ScanHeader({
   list: NearbyLockList
 }): ReactElement {
   const { locks } = useAppStores()
+  const isLargeText = useIsLargeText()
   const isEmpty = list.isEmptyAfterTimeout
   const isLong = list.totalCount >= MIN_SEARCHABLE_COUNT
   const title = translate(isEmpty ? "addLock.scan.noneTitle" : "addLock.scan.title")
@@ -37,8 +39,8 @@ export const ScanHeader = observer(function ScanHeader({
       {locks.all.length >= MAX_LOCK_COUNT && (
         <Banner message={translate("errors.input.too_many_locks", { limit: MAX_LOCK_COUNT })} />
       )}
-      {/* Hidden during a search, to leave room for the results above the keyboard. */}
-      {list.query === "" && <ScanPulse />}
+      {/* Hidden during a search and with large text, to leave room for the results. */}
+      {list.query === "" && !isLargeText && <ScanPulse />}
       <Stack gap="xs">
         <Text role="heading" preset="title" align="center">
           {title}

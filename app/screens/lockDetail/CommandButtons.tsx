@@ -3,11 +3,9 @@ import type { ReactElement } from "react"
 
 import { Button } from "app/components/base/Button"
 import { Row } from "app/components/base/Row"
-import { Stack } from "app/components/base/Stack"
 import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import type { LockModel } from "app/models/locks/LockModel"
-import { useIsLargeText } from "app/theme/useIsLargeText"
 import type { LockCommand } from "core/transport/lockTypes"
 
 /** `CommandStore` ignores the second tap of a double tap, whichever button is under it by then. */
@@ -17,8 +15,6 @@ export const CommandButtons = observer(function CommandButtons({
   lock: LockModel
 }): ReactElement {
   const { bluetooth, commands } = useAppStores()
-  const isLargeText = useIsLargeText()
-  const Container = isLargeText ? Stack : Row
   const pendingCommand = commands.getPendingCommand(lock)
   const isUnlocked = lock.record.state === "unlocked"
   const canUnlockAgain = isUnlocked && lock.record.delayEnabled
@@ -31,10 +27,10 @@ export const CommandButtons = observer(function CommandButtons({
   }
 
   return (
-    <Container gap="sm">
+    <Row canWrap>
       {canUnlockAgain && (
         <Button
-          isFlexible={!isLargeText}
+          isFlexible
           preset="secondary"
           label={translate(
             pendingCommand === "unlock" ? "status.pendingCommand.unlock" : "lockDetail.unlockAgain",
@@ -45,7 +41,7 @@ export const CommandButtons = observer(function CommandButtons({
         />
       )}
       <Button
-        isFlexible={!isLargeText}
+        isFlexible
         icon={mainCommand === "lock" ? "locked" : "unlocked"}
         label={translate(
           pendingCommand === mainCommand
@@ -56,6 +52,6 @@ export const CommandButtons = observer(function CommandButtons({
         isDisabled={isDisabled(mainCommand)}
         onPress={() => void commands.send(lock, mainCommand)}
       />
-    </Container>
+    </Row>
   )
 })

@@ -31,7 +31,7 @@ export const SelectionActions = observer(function SelectionActions({
 
   return (
     <Stack gap="xs">
-      <Row>
+      <Row canWrap>
         {(["lock", "unlock"] as const).map((command) => (
           <Button
             key={command}
@@ -44,7 +44,7 @@ export const SelectionActions = observer(function SelectionActions({
           />
         ))}
       </Row>
-      <Row>
+      <Row canWrap>
         <Button
           preset="plain"
           icon="folder"

@@ -11,7 +11,6 @@ import { useDateFormats } from "app/i18n/useDateFormats"
 import { useAppServices, useAppStores } from "app/models/AppContext"
 import type { CreatedShare } from "app/models/sharing/ShareIssuer"
 import { composeShareMessage } from "app/models/sharing/shareTexts"
-import { useIsLargeText } from "app/theme/useIsLargeText"
 import { buildMailtoUrl } from "core/sharing/mailtoUrl"
 import { canFitInQrCode } from "core/sharing/shareQrCode"
 
@@ -28,8 +27,6 @@ export const ShareChannels = observer(function ShareChannels({
   const { subject, body } = composeShareMessage(createdShare, settings.userLabel, useDateFormats())
   const [failure, setFailure] = useState<"share_sheet" | "no_mail_app" | null>(null)
   const [isQrCodeOpen, setIsQrCodeOpen] = useState(false)
-  const isLargeText = useIsLargeText()
-  const ButtonGroup = isLargeText ? Stack : Row
   const hasQrCode = canFitInQrCode(createdShare.url)
 
   function openShareSheet(): void {
@@ -55,23 +52,23 @@ export const ShareChannels = observer(function ShareChannels({
         label={translate("sharing.ready.shareMessage")}
         onPress={openShareSheet}
       />
-      <ButtonGroup gap="sm">
+      <Row canWrap>
         <Button
           preset="secondary"
-          isFlexible={!isLargeText}
+          isFlexible
           icon="envelope-simple"
           label={translate("sharing.ready.email")}
           onPress={() => void openMailDraft()}
         />
         <Button
           preset="secondary"
-          isFlexible={!isLargeText}
+          isFlexible
           icon="qr-code"
           label={translate("sharing.ready.qrCode")}
           isDisabled={!hasQrCode}
           onPress={() => setIsQrCodeOpen(true)}
         />
-      </ButtonGroup>
+      </Row>
       {hasQrCode ? (
         <QrCodeSheet
           url={createdShare.url}
