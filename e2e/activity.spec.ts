@@ -19,11 +19,11 @@ test.describe("with 200 locks and 100,000 events", () => {
 
   test("scrolling loads further pages", async ({ preview, page }) => {
     await preview.app.getByRole("button", { name: /^Locked, .+, Depot 1 · Side door 1,/ }).hover()
-    const thirdPageRow = preview.app.getByRole("button", { name: /^Locked, .+, Van 15 · / }).first()
+    const laterPageRow = preview.app.getByRole("button", { name: /^Locked, .+, Van 15 · / }).first()
 
     await expect(async () => {
       await page.mouse.wheel(0, 400)
-      await expect(thirdPageRow).toBeAttached({ timeout: 100 })
+      await expect(laterPageRow).toBeAttached({ timeout: 100 })
     }).toPass({ intervals: [0], timeout: 60_000 })
   })
 

@@ -1,6 +1,5 @@
 import type { LockModel } from "app/models/locks/LockModel"
 import { FakeFirmwareFiles } from "dev/fakes/FakeFirmwareFiles"
-import type { PacketDirection } from "dev/simulator/radio/radioTypes"
 import type { SimulatedLock, SimulatedLockOptions } from "dev/simulator/SimulatedLock"
 import { launchStores, type RunningApp } from "test/launchStores"
 import { TestSite } from "test/TestSite"
@@ -25,19 +24,4 @@ export async function launchAsAdmin(
   await app.waitUntilConnected(lock)
   await waitForResult(app.admin.signIn(model, lock.pins.admin))
   return { site, lock, app, model }
-}
-
-/** Counts the packets that arrive in `direction` while `task` runs. */
-export async function countPackets(
-  site: TestSite,
-  direction: PacketDirection,
-  task: () => Promise<unknown>,
-): Promise<number> {
-  let packetCount = 0
-  const unsubscribe = site.radio.subscribeToPackets((event) => {
-    packetCount += Number(event.direction === direction)
-  })
-  await task()
-  unsubscribe()
-  return packetCount
 }

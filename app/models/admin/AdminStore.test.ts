@@ -1,6 +1,7 @@
 import { seedLock } from "dev/fixtures/seedPhone"
 import { launchStores } from "test/launchStores"
-import { countPackets, launchAsAdmin } from "test/steps/adminSession"
+import { launchAsAdmin } from "test/steps/adminSession"
+import { countPackets } from "test/steps/countPackets"
 import { TestSite } from "test/TestSite"
 import { advanceTime, waitForResult, waitUntil } from "test/time"
 

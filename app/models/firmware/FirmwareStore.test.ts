@@ -2,7 +2,8 @@ import { autorun } from "mobx"
 
 import { FakeFirmwareFiles } from "dev/fakes/FakeFirmwareFiles"
 import { createFirmwareFiles } from "test/builders/firmwareFiles"
-import { countPackets, launchAsAdmin } from "test/steps/adminSession"
+import { launchAsAdmin } from "test/steps/adminSession"
+import { countPackets } from "test/steps/countPackets"
 import { advanceTime, waitForResult, waitUntil } from "test/time"
 
 const DEFAULT_FILES = createFirmwareFiles()
