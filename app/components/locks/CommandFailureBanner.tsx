@@ -6,7 +6,7 @@ import { translate } from "app/i18n/translate"
 import { useAppStores } from "app/models/AppContext"
 import type { LockModel } from "app/models/locks/LockModel"
 
-/** Shows why the last tap on `lock` failed, until the user dismisses it or taps again. */
+/** Shows why the last tap on `lock` failed. */
 export const CommandFailureBanner = observer(function CommandFailureBanner({
   lock,
 }: {
@@ -14,9 +14,10 @@ export const CommandFailureBanner = observer(function CommandFailureBanner({
 }): ReactElement | null {
   const { commands } = useAppStores()
   const failure = commands.getFailure(lock)
+  const titleKey = failure?.reason === "no_response" ? "unconfirmedTitle" : "title"
   return failure ? (
     <Banner
-      title={translate(`status.failure.title.${failure.command}`, { name: lock.record.name })}
+      title={translate(`status.failure.${titleKey}.${failure.command}`, { name: lock.record.name })}
       message={translate(`status.failure.${failure.reason}`)}
       onDismiss={() => commands.dismissFailure(lock)}
     />

@@ -16,6 +16,10 @@ export const status = {
   },
   failure: {
     title: { lock: "Couldn't lock {{name}}", unlock: "Couldn't unlock {{name}}" },
+    unconfirmedTitle: {
+      lock: "Couldn't confirm that {{name}} locked",
+      unlock: "Couldn't confirm that {{name}} unlocked",
+    },
     out_of_range: "It's out of range. Move closer and try again.",
     no_response: "It didn't answer in time. Check the lock before you leave.",
     jammed: "It's jammed. Check that nothing blocks it and try again.",

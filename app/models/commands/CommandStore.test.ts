@@ -143,3 +143,24 @@ test("a keychain read failure fails the tap and leaves the next tap working", as
 
   expect([firstOutcome.result, secondOutcome.result]).toEqual(["failed", "ok"])
 })
+
+test("a failure clears when the lock later reports the requested state", async () => {
+  await leaveRange()
+  await waitForResult(app.commands.send(model, "unlock"))
+  lock.setState("unlocked")
+
+  site.radio.setInRange(lock.serial, true)
+  await app.waitUntilConnected(lock)
+
+  expect(app.commands.getFailure(model)).toBeUndefined()
+})
+
+test("the failure of a repeated unlock stays although the lock is unlocked", async () => {
+  lock.setState("unlocked")
+  await advanceTime(100)
+  await leaveRange()
+
+  await waitForResult(app.commands.send(model, "unlock"))
+
+  expect(app.commands.getFailure(model)).toMatchObject({ reason: "out_of_range" })
+})

@@ -1,9 +1,10 @@
-import { action, makeObservable, observable, runInAction } from "mobx"
+import { action, makeObservable, observable, runInAction, when } from "mobx"
 
 import type { BluetoothStore } from "app/models/connections/BluetoothStore"
 import type { LockModel } from "app/models/locks/LockModel"
 import type { Haptics } from "app/services/AppServices"
 import type { CommandFailure, CommandOutcome } from "core/locks/commandOutcome"
+import type { LockState } from "core/locks/lock"
 import type { LockCommand } from "core/transport/lockTypes"
 
 import type { CommandSender } from "./CommandSender"
@@ -27,7 +28,11 @@ export class CommandStore {
     private readonly bluetooth: BluetoothStore,
     private readonly haptics: Haptics,
   ) {
-    makeObservable<this, "beginTap">(this, { dismissFailure: action, beginTap: action })
+    makeObservable<this, "beginTap" | "showFailure">(this, {
+      dismissFailure: action,
+      beginTap: action,
+      showFailure: action,
+    })
   }
 
   /** Includes a quick action's command. */
@@ -35,7 +40,7 @@ export class CommandStore {
     return this.sender.getPendingCommand(lock)
   }
 
-  /** The last tap's failure, until it is dismissed or the lock is tapped again. */
+  /** The last tap's failure, until dismissal, the next tap, or the lock reaching the state. */
   getFailure(lock: LockModel): FailedCommand | undefined {
     return this.failuresByLockId.get(lock.id)
   }
@@ -54,19 +59,36 @@ export class CommandStore {
     if (!this.canSend(lock)) {
       return { result: "cancelled" }
     }
+    const initialState = lock.record.state
     this.beginTap(lock)
     const outcome = await this.sender.send(lock, command)
     if (outcome.result === "ok") {
       this.haptics.trigger("success")
     } else if (outcome.result !== "cancelled") {
       this.haptics.trigger("error")
-      runInAction(() => this.failuresByLockId.set(lock.id, { ...outcome, lock, command }))
+      this.showFailure({ ...outcome, lock, command }, initialState)
     }
     return outcome
   }
 
   dismissFailure(lock: LockModel): void {
     this.failuresByLockId.delete(lock.id)
+  }
+
+  private showFailure(failure: FailedCommand, initialState: LockState): void {
+    const { lock, command } = failure
+    const targetState = command === "lock" ? "locked" : "unlocked"
+    const isShown = (): boolean => this.getFailure(lock) === failure
+    this.failuresByLockId.set(lock.id, failure)
+    // "Unlock again" starts in its target state, which therefore does not refute its failure.
+    if (initialState !== targetState) {
+      when(
+        () => !isShown() || lock.record.state === targetState,
+        () => {
+          if (isShown()) this.dismissFailure(lock)
+        },
+      )
+    }
   }
 
   private beginTap(lock: LockModel): void {
