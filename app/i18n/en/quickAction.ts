@@ -8,6 +8,7 @@ export const quickAction = {
   },
   progress: "{{finishedCount}} of {{lockCount}} done",
   summary: "{{succeededCount}} succeeded, {{failedCount}} failed",
+  stoppedSummary: "{{succeededCount}} succeeded, {{failedCount}} failed, {{count}} not sent",
   stopped: {
     one: "Stopped. 1 lock was left as it was.",
     other: "Stopped. {{count}} locks were left as they were.",
@@ -22,4 +23,5 @@ export const quickAction = {
   stop: "Stop",
   stopping: "Stopping…",
   retry: "Retry failed",
+  sendCancelled: { lock: "Lock the rest", unlock: "Unlock the rest" },
 } as const

@@ -111,6 +111,19 @@ test("Stop lets commands in flight finish and cancels the rest", async () => {
   expect(countUnlocked(locks)).toBe(3)
 })
 
+test("a stopped action can be sent to the locks that it had not reached", async () => {
+  const locks = site.addPairedLocks(5)
+  const app = await launchConnected(locks)
+  const finished = unlockLocks(app, locks)
+  await waitUntilSending(app)
+  app.quickActions.current?.stop()
+  await waitForResult(finished)
+
+  await waitForResult(app.quickActions.sendCancelled())
+
+  expect(locks.map((lock) => lock.motorRunCount)).toEqual([1, 1, 1, 1, 1])
+})
+
 test("Stop cancels a command that is queued behind another request", async () => {
   const lock = site.addPairedLock()
   const app = await launchConnected([lock])

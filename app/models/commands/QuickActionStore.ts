@@ -86,6 +86,12 @@ export class QuickActionStore {
     }
   }
 
+  async sendCancelled(): Promise<void> {
+    if (this.current && !this.current.isRunning) {
+      await this.runAndSignal(this.current, this.current.cancelledLocks)
+    }
+  }
+
   dismiss(): void {
     if (!this.current?.isRunning) {
       this.current = null
@@ -94,6 +100,8 @@ export class QuickActionStore {
 
   private async runAndSignal(quickAction: QuickAction, locks: readonly LockModel[]): Promise<void> {
     await quickAction.run(locks)
-    this.haptics.trigger(quickAction.failedLocks.length === 0 ? "success" : "error")
+    this.haptics.trigger(
+      quickAction.succeededLocks.length === quickAction.locks.length ? "success" : "error",
+    )
   }
 }

@@ -28,6 +28,7 @@ export const QuickActionButtons = observer(function QuickActionButtons({
     )
   }
   const hasFailures = action.failedLocks.length > 0
+  const hasCancellations = action.cancelledLocks.length > 0
   return (
     <>
       {hasFailures && (
@@ -37,8 +38,16 @@ export const QuickActionButtons = observer(function QuickActionButtons({
           onPress={() => void quickActions.retryFailed()}
         />
       )}
+      {hasCancellations && (
+        <Button
+          preset={hasFailures ? "secondary" : "primary"}
+          label={translate(`quickAction.sendCancelled.${action.command}`)}
+          isDisabled={!bluetooth.isReady}
+          onPress={() => void quickActions.sendCancelled()}
+        />
+      )}
       <Button
-        preset={hasFailures ? "plain" : "primary"}
+        preset={hasFailures || hasCancellations ? "plain" : "primary"}
         label={translate("common.done")}
         onPress={onDone}
       />

@@ -33,7 +33,8 @@ function getHeading(action: QuickAction): SheetHeadingProps {
   const count = action.cancelledLocks.length
   return {
     overline,
-    title: translate("quickAction.summary", {
+    title: translate(count > 0 ? "quickAction.stoppedSummary" : "quickAction.summary", {
+      count,
       succeededCount: action.succeededLocks.length,
       failedCount: action.failedLocks.length,
     }),
