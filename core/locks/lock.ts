@@ -12,6 +12,7 @@ export const lockAccessSchema = z.object({
   credentialLevel: z.enum(["user", "admin"]),
   addedVia: z.enum(["pin", "share"]),
   shareExpiresAt: z.int().nullable(),
+  shareIssuedAt: z.int().nullable().default(null),
 })
 
 /** The stored record. It holds no secret. Times are milliseconds since the Unix epoch. */

@@ -26,6 +26,8 @@ const sharePayloadSchema = z.object({
   credential: z.string().min(1),
   /** Milliseconds since the Unix epoch, or null if the share never expires. */
   expiresAt: z.int().min(0).max(maxTime).nullable(),
+  /** By the sharer's clock. A link without it cannot be ordered against another. */
+  issuedAt: z.int().min(0).max(maxTime).optional(),
   sharer: z.string(),
   /** Present when a whole group is shared, so that the import can offer a group of this name. */
   groupName: createNameSchema(MAX_GROUP_NAME_LENGTH).optional(),

@@ -15,6 +15,7 @@ export function createSharePayloads(
     level: "user",
     credential: "c".repeat(240),
     expiresAt: Date.UTC(2026, 5, 1),
+    issuedAt: Date.UTC(2026, 4, 1),
     sharer: "Zoë",
     ...overrides,
   }))

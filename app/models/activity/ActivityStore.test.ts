@@ -153,7 +153,9 @@ test("a share imported during the first log read gets the older entries too", as
   await waitUntil(() => crew.getModel(lock).link.isSyncing)
   crewPhone.credentialStorage.faults.latencyMs = 1_000
 
-  await waitForResult(importShare(crew, olderShare.url))
+  await waitForResult(
+    crew.shareImport.importLocks(crew.shareImport.parseShare(olderShare.url), null),
+  )
   await advanceTime(10_000)
 
   expect(await getSequences(crew)).toEqual([2, 1])

@@ -155,6 +155,7 @@ export class PairingStore {
       credentialLevel: level,
       addedVia: "pin",
       shareExpiresAt: null,
+      shareIssuedAt: null,
     }
     return { bleId, session, credential: { credential, access } }
   }

@@ -8,7 +8,7 @@ import { seedGroups } from "dev/fixtures/seedPhone"
 import { launchStores } from "test/launchStores"
 import { createImportDraft, importShare, issueShare } from "test/steps/sharing"
 import { TestSite } from "test/TestSite"
-import { waitForResult, waitUntil } from "test/time"
+import { advanceTime, waitForResult, waitUntil } from "test/time"
 
 let site, locks, office, crewPhone
 beforeEach(async () => {
@@ -141,6 +141,15 @@ describe("a lock that is already present", () => {
     await importShare(crew, await issueGroupShare({ expiryDays: secondExpiryDays }))
 
     expect(crew.getModel(locks[0]).record.shareExpiresAt).toBe(Date.now() + 7 * millisecondsInDay)
+  })
+
+  test("keeps its share by default when an older, longer one is pasted", async () => {
+    const crew = await launchStores(crewPhone)
+    const olderUrl = await issueGroupShare({ expiryDays: null })
+    await advanceTime(1_000)
+    await importShare(crew, await issueGroupShare({ expiryDays: 7 }))
+
+    expect(createImportDraft(crew, olderUrl).outcome).toBe("keep")
   })
 
   test("is updated in the same step that adds the other locks", async () => {

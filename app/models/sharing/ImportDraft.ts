@@ -8,13 +8,15 @@ import { MAX_GROUP_COUNT } from "core/groups/group"
 import type { SharePayload } from "core/sharing/sharePayload"
 import { getSearchKey } from "core/utils/textKeys"
 
+import { compareAccess, type CurrentAccess } from "./compareAccess"
+
 export type ImportStores = Pick<AppStores, "groups" | "locks" | "shareImport">
 
 /** A shared lock that this phone already has. */
 export interface PresentLock {
   lock: LockModel
   payload: SharePayload
-  isUpgrade: boolean
+  currentAccess: CurrentAccess
 }
 
 /** A parsed share and the user's choices for importing it. */
@@ -33,16 +35,18 @@ export class ImportDraft {
     private readonly stores: ImportStores,
     readonly payloads: readonly SharePayload[],
   ) {
-    const { groups, locks, shareImport } = stores
+    const { groups, locks } = stores
     for (const payload of payloads) {
       const lock = locks.findBySerial(payload.serial)
       if (lock) {
-        this.presentLocks.push({ lock, payload, isUpgrade: shareImport.isUpgrade(lock, payload) })
+        this.presentLocks.push({ lock, payload, currentAccess: compareAccess(lock, payload) })
       } else {
         this.newPayloads.push(payload)
       }
     }
-    this.locksToUpdate = this.presentLocks.filter(({ isUpgrade }) => isUpgrade)
+    this.locksToUpdate = this.presentLocks.filter(
+      ({ currentAccess }) => currentAccess === "ended" || currentAccess === "shorter",
+    )
 
     const { groupName } = this.terms
     const groupKey = groupName && getSearchKey(groupName)
@@ -67,7 +71,7 @@ export class ImportDraft {
   }
 
   get replacesPinAccess(): boolean {
-    return this.locksToUpdate.some(({ lock, isUpgrade }) => !isUpgrade && !lock.isShared)
+    return this.locksToUpdate.some(({ currentAccess }) => currentAccess === "pin")
   }
 
   get outcome(): "add" | "update" | "keep" {

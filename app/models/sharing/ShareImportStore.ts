@@ -51,12 +51,6 @@ export class ShareImportStore {
     return payloads
   }
 
-  /** Whether `payload` gives at least as much access as `lock` has now. */
-  isUpgrade(lock: LockModel, payload: SharePayload): boolean {
-    const lastsAsLong = (payload.expiresAt ?? Infinity) >= (lock.record.shareExpiresAt ?? Infinity)
-    return lock.accessProblem !== null || (lock.isShared && lastsAsLong)
-  }
-
   /**
    * Replaces the credentials of the locks that are present, then adds the others to `groupId`.
    * If it rejects, no lock was added.
@@ -96,7 +90,12 @@ export class ShareImportStore {
     return { record: createLockRecord(identity, credential.access, now), credential }
   }
 
-  private createCredential({ credential, level, expiresAt }: SharePayload): StoredCredential {
+  private createCredential({
+    credential,
+    level,
+    expiresAt,
+    issuedAt,
+  }: SharePayload): StoredCredential {
     return {
       credential,
       access: {
@@ -104,6 +103,7 @@ export class ShareImportStore {
         credentialLevel: level,
         addedVia: "share",
         shareExpiresAt: expiresAt,
+        shareIssuedAt: issuedAt ?? null,
       },
     }
   }

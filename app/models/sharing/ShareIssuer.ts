@@ -29,6 +29,8 @@ export interface CreatedShare {
   url: string
 }
 
+type ShareTerms = Pick<IssuedShare, "groupName" | "createdAt" | "recipient" | "expiresAt">
+
 export function canShare(lock: LockModel): boolean {
   return !lock.isShared && !lock.accessProblem
 }
@@ -47,6 +49,7 @@ export class ShareIssuer {
     const createdAt = this.services.clock.getWallTimeMs()
     const terms = {
       groupName,
+      createdAt,
       recipient: input.recipient.trim() ? parseName(input.recipient, MAX_USER_LABEL_LENGTH) : null,
       expiresAt: computeShareExpiry(input.expiryDays, createdAt),
     }
@@ -55,7 +58,6 @@ export class ShareIssuer {
     const share: IssuedShare = {
       ...terms,
       id: nanoid(),
-      createdAt,
       isRevocationRequested: false,
       locks: entries.map(({ sharedLock }) => sharedLock),
     }
@@ -65,7 +67,7 @@ export class ShareIssuer {
 
   private async createEntry(
     lock: LockModel,
-    { groupName, recipient, expiresAt }: Pick<IssuedShare, "groupName" | "recipient" | "expiresAt">,
+    { groupName, createdAt, recipient, expiresAt }: ShareTerms,
   ): Promise<{ payload: SharePayload; sharedLock: SharedLock }> {
     const issuerCredential = await this.credentials.getCredential(lock)
     const { serial, model, name, shareEpoch, logSequence, credentialId } = lock.record
@@ -88,6 +90,7 @@ export class ShareIssuer {
         level: "user",
         credential,
         expiresAt,
+        issuedAt: createdAt,
         sharer,
         groupName: groupName ?? undefined,
       },

@@ -6,7 +6,7 @@ import { Card } from "app/components/base/Card"
 import { Section } from "app/components/base/Section"
 import { ToggleRow } from "app/components/base/ToggleRow"
 import { translate } from "app/i18n/translate"
-import type { ImportDraft, PresentLock } from "app/models/sharing/ImportDraft"
+import type { ImportDraft } from "app/models/sharing/ImportDraft"
 
 export const PresentLocks = observer(function PresentLocks({
   draft,
@@ -21,13 +21,13 @@ export const PresentLocks = observer(function PresentLocks({
       <Card>
         {draft.presentLocks.map((presentLock) => {
           const isUpdated = draft.locksToUpdate.includes(presentLock)
+          const { currentAccess } = presentLock
+          const accessKey = currentAccess === "pin" && isUpdated ? "pinReplaced" : currentAccess
           return (
             <ToggleRow
               key={presentLock.lock.id}
               title={translate("sharing.import.updateLock", { name: presentLock.lock.record.name })}
-              subtitle={translate(
-                `sharing.import.currentAccess.${compareAccess(presentLock, isUpdated)}`,
-              )}
+              subtitle={translate(`sharing.import.currentAccess.${accessKey}`)}
               isOn={isUpdated}
               onChange={() => draft.toggleUpdate(presentLock)}
             />
@@ -40,17 +40,3 @@ export const PresentLocks = observer(function PresentLocks({
     </Section>
   )
 })
-
-/** Describes the lock's current access relative to the incoming share. */
-function compareAccess(
-  { lock, isUpgrade }: PresentLock,
-  isUpdated: boolean,
-): "ended" | "shorter" | "longer" | "pin" | "pinReplaced" {
-  if (isUpgrade) {
-    return lock.accessProblem ? "ended" : "shorter"
-  }
-  if (lock.isShared) {
-    return "longer"
-  }
-  return isUpdated ? "pinReplaced" : "pin"
-}

@@ -19,7 +19,8 @@ export const importShare = {
   presentFootnote: "A lock keeps its name, group and activity either way.",
   updateLock: "Update {{name}}",
   currentAccess: {
-    ended: "This share gives you access again",
+    ended: "Your current access has ended",
+    newer: "Your current share is newer",
     shorter: "This share lasts at least as long as yours",
     longer: "Your current share lasts longer",
     pin: "You already have PIN access",
