@@ -1,1 +1,1 @@
-export const timing = { quickMs: 150, standardMs: 250, toastMs: 3000 } as const
+export const timing = { quickMs: 150, standardMs: 250, doubleTapMs: 500, toastMs: 3000 } as const

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native"
 import { millisecondsInDay } from "date-fns/constants"
 
+import { timing } from "app/theme/timing"
 import { isLockKey } from "core/storage/storageKeys"
 import { launchStores } from "test/launchStores"
 import { advanceAppTime, press, renderApp } from "test/renderApp"
@@ -67,7 +68,7 @@ describe("a link that launches a fresh install", () => {
     crewPhone.bluetoothPermission.status = "requestable"
     crewPhone.incomingUrls.openUrl(url)
     await renderApp(crewPhone)
-    await advanceAppTime(300)
+    await advanceAppTime(timing.doubleTapMs)
     await press("Add")
   }
 

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { spacing } from "app/theme/spacing"
 import { createThemedStyles } from "app/theme/theme"
 
+import { DoubleTapGuard } from "./DoubleTapGuard"
 import { ScreenScrollView } from "./ScreenScrollView"
 
 interface ScreenProps {
@@ -42,7 +43,7 @@ export function Screen({ preset = "scroll", header, footer, children }: ScreenPr
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <DoubleTapGuard style={styles.footer}>{footer}</DoubleTapGuard> : null}
       </KeyboardAvoidingView>
     </View>
   )

@@ -42,9 +42,10 @@ test("unmounting an open sheet restores the screen", () => {
   expect(screen.getByText("Next screen")).toBeOnTheScreen()
 })
 
-test("pressing the backdrop calls onClose", () => {
+test("pressing the backdrop calls onClose", async () => {
   const onClose = jest.fn()
   render(<Example onClose={onClose} />, { wrapper: UiProvider })
+  await act(() => jest.advanceTimersByTimeAsync(1000))
   fireEvent.press(screen.getByRole("button", { name: "Close" }))
   expect(onClose).toHaveBeenCalledTimes(1)
 })

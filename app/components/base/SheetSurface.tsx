@@ -9,6 +9,7 @@ import { radii, sizes, spacing } from "app/theme/spacing"
 import { createThemedStyles } from "app/theme/theme"
 import { timing } from "app/theme/timing"
 
+import { DoubleTapGuard } from "./DoubleTapGuard"
 import { InSheetContext, OpenSheetIdsContext } from "./sheetContexts"
 import { useAndroidBack } from "./useAndroidBack"
 
@@ -46,8 +47,7 @@ export function SheetSurface({
   }, [isOpen])
 
   return (
-    <View
-      collapsable={false}
+    <DoubleTapGuard
       role="dialog"
       aria-label={label}
       aria-modal={isTopmost}
@@ -83,7 +83,7 @@ export function SheetSurface({
       >
         <InSheetContext value>{children}</InSheetContext>
       </BottomSheet>
-    </View>
+    </DoubleTapGuard>
   )
 }
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 
+import { timing } from "app/theme/timing"
 import { getActivityKey, SETTINGS_KEY } from "core/storage/storageKeys"
 import { encodeStoredValue } from "core/storage/storedValue"
 import { seedSettings } from "dev/fixtures/seedPhone"
@@ -46,7 +47,7 @@ function addLockWithEvents(eventCount: number) {
 async function chooseRetention(option: string) {
   await press(/^Activity history/)
   await press(option, { role: "radio" })
-  await advanceAppTime(300)
+  await advanceAppTime(timing.doubleTapMs)
 }
 
 describe("the app lock switch", () => {
