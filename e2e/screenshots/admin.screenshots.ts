@@ -1,5 +1,5 @@
 import { ADMIN_PIN, enterAdminPin, openAdminPrompt, openAdminSettings } from "../support/adminSteps"
-import { expectText, fillField, pressButton } from "../support/commonSteps"
+import { expectText, fillField, pressButton, searchLocks } from "../support/commonSteps"
 import { test } from "../support/fixtures"
 
 test("PIN prompt", async ({ preview, capture }) => {
@@ -46,6 +46,7 @@ test("settings", async ({ preview, capture }) => {
 
 test("settings without a connection", async ({ preview, capture }) => {
   await preview.open()
+  await searchLocks(preview, "Yard gate")
   await openAdminSettings(preview, "Yard gate")
   await preview.setLock("Yard gate", { "In range": false })
   await preview.app.getByRole("switch").click()

@@ -1,5 +1,5 @@
 import { openAdminSettings } from "../support/adminSteps"
-import { expectText, pressButton } from "../support/commonSteps"
+import { expectText, pressButton, searchLocks } from "../support/commonSteps"
 import { test } from "../support/fixtures"
 import type { PreviewPage } from "../support/PreviewPage"
 
@@ -7,6 +7,7 @@ const UPDATE_TIMEOUT_MS = 70_000
 
 async function openFirmware(preview: PreviewPage, lockName: string) {
   await preview.open()
+  await searchLocks(preview, lockName)
   await openAdminSettings(preview, lockName)
   await pressButton(preview, /^Firmware update/)
 }

@@ -1,6 +1,6 @@
 import { addDays } from "date-fns/addDays"
 
-import { openLockDetail, pressButton } from "../support/commonSteps"
+import { openLockDetail, pressButton, searchLocks } from "../support/commonSteps"
 import { expect, test } from "../support/fixtures"
 import type { PreviewPage } from "../support/PreviewPage"
 
@@ -42,7 +42,7 @@ test("low battery and Bluetooth off", async ({ preview, capture }) => {
 
 test("menu and removal", async ({ preview, capture }) => {
   await preview.open()
-  await preview.app.getByRole("searchbox", { name: "Search locks" }).fill("Yard")
+  await searchLocks(preview, "Yard gate")
   await openLockDetail(preview, "Yard gate")
   await pressButton(preview, "More options")
   await capture("lock-detail-menu")

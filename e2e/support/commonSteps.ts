@@ -17,6 +17,11 @@ export function openTab(preview: PreviewPage, name: "Locks" | "Activity" | "Grou
   return preview.app.getByRole("tab", { name }).click()
 }
 
+/** Brings up a lock that is too far down the virtualized list to be mounted. */
+export function searchLocks(preview: PreviewPage, query: string) {
+  return preview.app.getByRole("searchbox", { name: "Search locks" }).fill(query)
+}
+
 /** Starts on the lock list. */
 export function openLockDetail(preview: PreviewPage, lockName: string) {
   return pressButton(preview, new RegExp(`^${lockName}.*, (Locked|Unlocked)`))

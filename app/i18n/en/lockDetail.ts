@@ -40,7 +40,7 @@ export const lockDetail = {
     activity: "Activity",
     share: "Share",
     admin: "Admin",
-    pinNeeded: "PIN needed",
+    pinNeeded: "Needs the admin PIN",
     update: "Firmware {{version}} available",
   },
   device: {
