@@ -89,12 +89,12 @@ export class ActivityStore {
     })
   }
 
-  /** Deletes the events of `lock` that exceed the current retention. */
-  trimEvents(lock: LockModel): Promise<void> {
+  /** Deletes the events of `lock` after the newest `retention`. */
+  trimEvents(lock: LockModel, retention: number): Promise<void> {
     return this.database.runExclusive(async () => {
       const storedEvents = await this.readEvents(lock.id)
-      if (storedEvents.length > this.settings.values.activityRetention) {
-        await this.writeEvents(lock, storedEvents, [])
+      if (storedEvents.length > retention) {
+        await this.writeEvents(lock, storedEvents, [], {}, retention)
       }
     })
   }
@@ -113,11 +113,12 @@ export class ActivityStore {
     storedEvents: ActivityEvent[],
     incomingEvents: ActivityEvent[],
     otherFields: Partial<Lock> = {},
+    retention = this.settings.values.activityRetention,
   ): Promise<void> {
     if (!this.locks.findById(lock.id)) {
       return
     }
-    const events = mergeEvents(storedEvents, incomingEvents, this.settings.values.activityRetention)
+    const events = mergeEvents(storedEvents, incomingEvents, retention)
     const fields = { ...otherFields, latestEventAt: events[0]?.at ?? null }
     // The log page that follows a command usually holds only the event that is already stored.
     const entries = isEqual(events, storedEvents) ? {} : { [getActivityKey(lock.id)]: events }

@@ -33,12 +33,12 @@ export class RetentionChange {
     }
   }
 
-  /** Stores the retention, then trims. After a failure, calling it again finishes the trim. */
+  /** Stores the retention last, so that an interrupted trim is not shown as finished. */
   async apply(): Promise<void> {
-    await this.stores.settings.update({ activityRetention: this.retention })
     if (this.excessEventCount !== 0) {
-      await this.visitLocks((lock) => this.stores.activity.trimEvents(lock))
+      await this.visitLocks((lock) => this.stores.activity.trimEvents(lock, this.retention))
     }
+    await this.stores.settings.update({ activityRetention: this.retention })
   }
 
   cancel(): void {

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 
-import { timing } from "app/theme/timing"
 import { getActivityKey, SETTINGS_KEY } from "core/storage/storageKeys"
 import { encodeStoredValue } from "core/storage/storedValue"
 import { seedSettings } from "dev/fixtures/seedPhone"
@@ -47,7 +46,7 @@ function addLockWithEvents(eventCount: number) {
 async function chooseRetention(option: string) {
   await press(/^Activity history/)
   await press(option, { role: "radio" })
-  await advanceAppTime(timing.doubleTapMs)
+  await advanceAppTime(300)
 }
 
 describe("the app lock switch", () => {
@@ -130,6 +129,21 @@ describe("the activity retention", () => {
 
     await press("Delete events")
     expect(readStoredData(key)).toHaveLength(100)
+  })
+
+  test("keeps its old value if the trim does not finish", async () => {
+    addLockWithEvents(130)
+    await openSettings()
+    await chooseRetention("100 events")
+    const { keyValueStorage } = site.phone
+    const unsubscribe = keyValueStorage.subscribeToAccess(({ operation }) => {
+      if (operation === "read") keyValueStorage.faults.failAll("write")
+    })
+
+    await press("Delete events")
+    unsubscribe()
+
+    expect(readStoredData(SETTINGS_KEY).activityRetention).toBe(500)
   })
 
   test("trims the other locks and keeps activity that is unreadable", async () => {
