@@ -1,5 +1,6 @@
 import type { Locator } from "@playwright/test"
 
+import { searchLocks } from "../support/commonSteps"
 import { corruptSampleValues } from "../support/corruptSampleValues"
 import { expect, test } from "../support/fixtures"
 import type { PreviewPage } from "../support/PreviewPage"
@@ -85,6 +86,9 @@ test("selection", async ({ preview, capture }) => {
   await getButton(app, "Select locks").click()
   await app.getByRole("checkbox", { name: "Select Van 1" }).click()
   await capture("locks-selection")
+
+  await searchLocks(preview, "door")
+  await capture("locks-selection-hidden")
 })
 
 test("quick action on a group", async ({ preview, capture }) => {

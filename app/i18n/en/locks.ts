@@ -53,6 +53,7 @@ export const locks = {
     activity: "Activity",
   },
   selection: {
+    hiddenCount: "Includes {{count}} not shown",
     start: "Select locks",
     end: "Stop selecting",
     count: "{{count}} selected",

@@ -137,6 +137,17 @@ test("Unlock selected unlocks only the selected locks", async () => {
   expect([gate.state, door.state]).toEqual(["locked", "unlocked"])
 })
 
+test("the selection counts the locks that a search hides", async () => {
+  addVans()
+  await renderConnected()
+  await press("Select locks")
+  await press("Select all")
+
+  typeText("Search locks", "gate")
+
+  expect(screen.getByText("Includes 1 not shown")).toBeOnTheScreen()
+})
+
 test("unlocking 11 locks waits for a confirmation", async () => {
   const locks = site.addPairedLocks(11)
   await renderConnected()

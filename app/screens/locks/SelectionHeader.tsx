@@ -23,6 +23,7 @@ export const SelectionHeader = observer(function SelectionHeader({
 }): ReactElement {
   const title = translate("locks.selection.count", { count: selection.locks.length })
   const matchingLocks = [...search.matchingLocks]
+  const hiddenCount = selection.locks.filter((lock) => !search.matchingLocks.has(lock)).length
   const isAllSelected = selection.includesAll(matchingLocks)
   const isLargeText = useIsLargeText()
   const toggleAll = {
@@ -42,6 +43,11 @@ export const SelectionHeader = observer(function SelectionHeader({
         <Text role="heading" preset="title" maxFontSizeMultiplier={maxFontScales.bar}>
           {title}
         </Text>
+        {hiddenCount > 0 && (
+          <Text preset="caption" color="unlocked" maxFontSizeMultiplier={maxFontScales.bar}>
+            {translate("locks.selection.hiddenCount", { count: hiddenCount })}
+          </Text>
+        )}
       </Stack>
       {isLargeText ? (
         <IconButton icon="list-checks" color="primary" {...toggleAll} />
