@@ -9,9 +9,9 @@ export function useVisibleField(
   error: string | null | undefined,
 ): RefObject<View | null> {
   const fieldRef = useRef<View>(null)
-  const scroller = useContext(ScrollIntoViewContext)
+  const scrollContainer = useContext(ScrollIntoViewContext)
   const revealField = useEffectEvent(() => {
-    if (fieldRef.current) scroller?.scrollIntoView(fieldRef.current)
+    if (fieldRef.current) scrollContainer?.scrollIntoView(fieldRef.current)
   })
 
   useEffect(() => {
@@ -20,7 +20,7 @@ export function useVisibleField(
 
   useEffect(() => {
     if (isFocused) revealField()
-  }, [isFocused, scroller?.visibleHeight])
+  }, [isFocused, scrollContainer?.visibleHeight])
 
   return fieldRef
 }

@@ -11,7 +11,7 @@ import type { BluetoothStore } from "./BluetoothStore"
 
 /** A lock that has not advertised for this long is out of range. */
 const ADVERTISEMENT_TIMEOUT_MS = 6_000
-/** Outlasts the longest delay of the scan. */
+/** Exceeds `START_WINDOW_MS` of `SharedScan`, which is the longest delay of the scan. */
 const RECENT_ADVERTISEMENT_MS = 40_000
 const REFRESH_INTERVAL_MS = 1_000
 const STRONG_SIGNAL_RSSI = -60

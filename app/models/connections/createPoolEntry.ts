@@ -10,7 +10,7 @@ const MAX_ADVERTISEMENT_AGE_MS = 2_000
 /** Describes `lock` to the pool rules, or returns null if it has no claim to a slot. */
 export function createPoolEntry(
   lock: LockModel,
-  advertisement: ConnectTarget | undefined,
+  target: ConnectTarget | undefined,
   request: SessionRequest | undefined,
   { nowMs, wallTimeMs }: { nowMs: number; wallTimeMs: number },
 ): PoolEntry | null {
@@ -20,14 +20,14 @@ export function createPoolEntry(
   const isExpired = isShareExpired(record.shareExpiresAt, wallTimeMs)
   const mayAttempt = request ? request.hasNewAdvertisement : !isExpired && nowMs >= link.retryAtMs
   const isRefused = isExpired || record.accessProblem !== null
-  if (linkState === "closed" && (!advertisement || (isRefused && !mayAttempt))) {
+  if (linkState === "closed" && (!target || (isRefused && !mayAttempt))) {
     return null
   }
-  const advertisementAgeMs = advertisement ? nowMs - advertisement.receivedAtMs : Infinity
+  const advertisementAgeMs = target ? nowMs - target.receivedAtMs : Infinity
   return {
     lockId: lock.id,
     linkState,
-    isAdvertising: advertisement !== undefined && (request?.hasNewAdvertisement ?? true),
+    isAdvertising: target !== undefined && (request?.hasNewAdvertisement ?? true),
     isConnectable: mayAttempt && advertisementAgeMs <= MAX_ADVERTISEMENT_AGE_MS,
     isLeased: link.leaseCount > 0,
     isWatched: link.watcherCount > 0,

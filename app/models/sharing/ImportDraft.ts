@@ -45,7 +45,7 @@ export class ImportDraft {
       }
     }
     this.locksToUpdate = this.presentLocks.filter(
-      ({ currentAccess }) => currentAccess === "ended" || currentAccess === "shorter",
+      ({ currentAccess }) => currentAccess === "ended" || currentAccess === "notLonger",
     )
 
     const { groupName } = this.terms

@@ -21,7 +21,7 @@ export const importShare = {
   currentAccess: {
     ended: "Your current access has ended",
     newer: "Your current share is newer",
-    shorter: "This share lasts at least as long as yours",
+    notLonger: "This share lasts at least as long as yours",
     longer: "Your current share lasts longer",
     pin: "You already have PIN access",
     pinReplaced: "You will lose your PIN access",
