@@ -1,7 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native"
 
 import { App } from "app/App"
-import { timing } from "app/theme/timing"
 
 import type { TestPhone } from "./TestSite"
 
@@ -19,7 +18,7 @@ export async function renderApp(phone: TestPhone): Promise<void> {
 /** Presses the control with this accessible name, then lets `settleMs` of simulated time pass. */
 export async function press(
   name: string | RegExp,
-  { role = "button", settleMs = timing.doubleTapMs }: { role?: string; settleMs?: number } = {},
+  { role = "button", settleMs = 300 } = {},
 ): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }))
   await advanceAppTime(settleMs)

@@ -2,7 +2,6 @@ import { act, screen } from "@testing-library/react-native"
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 import { z } from "zod"
 
-import { timing } from "app/theme/timing"
 import { activityEventSchema } from "core/activity/activityEvent"
 import { Database } from "core/storage/Database"
 import { getActivityKey } from "core/storage/storageKeys"
@@ -26,7 +25,7 @@ function addVanLocks() {
 
 async function longPressVan() {
   act(() => fireGestureHandler(getByGestureTestId("group-long-press-van")))
-  await advanceAppTime(timing.doubleTapMs)
+  await advanceAppTime(300)
 }
 
 function readEvents({ serial }: SimulatedLock) {

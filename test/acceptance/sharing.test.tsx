@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native"
 import { millisecondsInDay } from "date-fns/constants"
 
-import { timing } from "app/theme/timing"
 import { isLockKey } from "core/storage/storageKeys"
 import { launchStores } from "test/launchStores"
 import { advanceAppTime, press, renderApp } from "test/renderApp"
@@ -68,7 +67,7 @@ describe("a link that launches a fresh install", () => {
     crewPhone.bluetoothPermission.status = "requestable"
     crewPhone.incomingUrls.openUrl(url)
     await renderApp(crewPhone)
-    await advanceAppTime(timing.doubleTapMs)
+    await advanceAppTime(300)
     await press("Add")
   }
 

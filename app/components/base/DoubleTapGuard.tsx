@@ -1,16 +1,18 @@
 import { type ReactElement, useEffect, useState } from "react"
-import { StyleSheet, View, type ViewProps } from "react-native"
+import { StyleSheet, View } from "react-native"
 
 import { timing } from "app/theme/timing"
 
-/** Absorbs touches just after it mounts, so that a double tap cannot press a control that appears. */
-export function DoubleTapGuard({ style, ...props }: ViewProps): ReactElement {
+/**
+ * Covers its parent for `timing.doubleTapMs` after mounting, so that the second tap of a double tap
+ * cannot press a control that the first revealed. Render it last. Change its `key` to restart it.
+ */
+export function DoubleTapGuard(): ReactElement | null {
   const [isGuarding, setIsGuarding] = useState(true)
   useEffect(() => {
     const timer = setTimeout(() => setIsGuarding(false), timing.doubleTapMs)
     return () => clearTimeout(timer)
   }, [])
-  return <View collapsable={false} {...props} style={[isGuarding && styles.guarding, style]} />
+  // A collapsed view would have no native counterpart to receive the touch.
+  return isGuarding ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null
 }
-
-const styles = StyleSheet.create({ guarding: { pointerEvents: "box-only" } })

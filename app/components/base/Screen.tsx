@@ -43,7 +43,12 @@ export function Screen({ preset = "scroll", header, footer, children }: ScreenPr
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <DoubleTapGuard style={styles.footer}>{footer}</DoubleTapGuard> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            {footer}
+            <DoubleTapGuard />
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   )

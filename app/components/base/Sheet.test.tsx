@@ -42,10 +42,9 @@ test("unmounting an open sheet restores the screen", () => {
   expect(screen.getByText("Next screen")).toBeOnTheScreen()
 })
 
-test("pressing the backdrop calls onClose", async () => {
+test("pressing the backdrop calls onClose", () => {
   const onClose = jest.fn()
   render(<Example onClose={onClose} />, { wrapper: UiProvider })
-  await act(() => jest.advanceTimersByTimeAsync(1000))
   fireEvent.press(screen.getByRole("button", { name: "Close" }))
   expect(onClose).toHaveBeenCalledTimes(1)
 })

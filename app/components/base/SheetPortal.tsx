@@ -9,7 +9,7 @@ import { SHEET_HOST_NAME } from "./sheetContexts"
 import { SheetSurface, type SheetSurfaceProps } from "./SheetSurface"
 
 /**
- * Mounts a sheet in the host of `UiProvider` from opening until its exit animation ends.
+ * Mounts a sheet in the host of `UiProvider` from opening until it has closed and absorbed a double tap.
  * `isOpen` is the only source of truth, which the imperative `BottomSheetModal` cannot offer.
  */
 export function SheetPortal({
@@ -38,7 +38,7 @@ export function SheetPortal({
   const isClosing = !isOpen && content !== null
   useEffect(() => {
     if (!isClosing) return
-    const timer = setTimeout(() => setContent(null), timing.standardMs)
+    const timer = setTimeout(() => setContent(null), timing.doubleTapMs)
     return () => clearTimeout(timer)
   }, [isClosing])
 

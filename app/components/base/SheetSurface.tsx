@@ -47,13 +47,14 @@ export function SheetSurface({
   }, [isOpen])
 
   return (
-    <DoubleTapGuard
+    <View
+      collapsable={false}
       role="dialog"
       aria-label={label}
       aria-modal={isTopmost}
       aria-hidden={!isTopmost}
       onAccessibilityEscape={dismissSheet}
-      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+      style={StyleSheet.absoluteFill}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
       {isDismissible && (
@@ -83,7 +84,8 @@ export function SheetSurface({
       >
         <InSheetContext value>{children}</InSheetContext>
       </BottomSheet>
-    </DoubleTapGuard>
+      <DoubleTapGuard key={String(isOpen)} />
+    </View>
   )
 }
 
@@ -109,7 +111,6 @@ function SheetHandle(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  closing: { pointerEvents: "none" },
   backdrop: { backgroundColor: colors.backdrop },
   background: {
     pointerEvents: "none",

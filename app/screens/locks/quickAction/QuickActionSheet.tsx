@@ -4,6 +4,7 @@ import { type ReactElement, useState } from "react"
 
 import { useAnnouncement } from "app/components/base/announcements"
 import { Card } from "app/components/base/Card"
+import { DoubleTapGuard } from "app/components/base/DoubleTapGuard"
 import { ListSheet } from "app/components/base/ListSheet"
 import { ProgressBar } from "app/components/base/ProgressBar"
 import { Sheet, type SheetProps } from "app/components/base/Sheet"
@@ -70,7 +71,12 @@ export const QuickActionSheet = observer(function QuickActionSheet({
   const progressBar = action.isRunning && (
     <ProgressBar label={sheet.title} progress={action.finishedCount / action.locks.length} />
   )
-  const buttons = <QuickActionButtons action={action} onDone={sheet.onClose} />
+  const buttons = (
+    <>
+      <QuickActionButtons action={action} onDone={sheet.onClose} />
+      <DoubleTapGuard key={String(action.isRunning)} />
+    </>
+  )
   const hasSeveralGroups = uniqBy(action.locks, (lock) => lock.record.groupId).length > 1
   const renderRow = (lock: LockModel): ReactElement => (
     <QuickActionRow key={lock.id} action={action} lock={lock} showsGroup={hasSeveralGroups} />
