@@ -8,11 +8,8 @@ export const quickAction = {
   },
   progress: "{{finishedCount}} of {{lockCount}} done",
   summary: "{{succeededCount}} succeeded, {{failedCount}} failed",
-  stoppedSummary: "{{succeededCount}} succeeded, {{failedCount}} failed, {{count}} not sent",
-  stopped: {
-    one: "Stopped. 1 lock was left as it was.",
-    other: "Stopped. {{count}} locks were left as they were.",
-  },
+  stoppedSummary:
+    "{{succeededCount}} succeeded, {{failedCount}} failed, {{cancelledCount}} not sent",
   status: {
     waiting: "Waiting",
     searching: "Looking for it…",

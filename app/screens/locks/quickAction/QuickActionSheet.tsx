@@ -31,15 +31,14 @@ function getHeading(action: QuickAction): SheetHeadingProps {
     const lockCount = action.locks.length
     return { overline, title: translate("quickAction.progress", { finishedCount, lockCount }) }
   }
-  const count = action.cancelledLocks.length
+  const cancelledCount = action.cancelledLocks.length
   return {
     overline,
-    title: translate(count > 0 ? "quickAction.stoppedSummary" : "quickAction.summary", {
-      count,
+    title: translate(cancelledCount > 0 ? "quickAction.stoppedSummary" : "quickAction.summary", {
+      cancelledCount,
       succeededCount: action.succeededLocks.length,
       failedCount: action.failedLocks.length,
     }),
-    message: count > 0 ? translate("quickAction.stopped", { count }) : undefined,
   }
 }
 
